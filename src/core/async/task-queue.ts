@@ -1,0 +1,12 @@
+export type EnqueueTask = <Value>(task: () => Promise<Value>) => Promise<Value>;
+
+/** Runs tasks one at a time in call order. A rejection affects only its caller. */
+export function createTaskQueue(): EnqueueTask {
+  let lastTask: Promise<unknown> = Promise.resolve();
+
+  return (task) => {
+    const result = lastTask.then(task);
+    lastTask = result.catch(() => undefined);
+    return result;
+  };
+}

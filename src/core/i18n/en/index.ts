@@ -1,0 +1,31 @@
+import { backup } from './backup';
+import { common } from './common';
+import { history } from './history';
+import { lines } from './lines';
+import { map } from './map';
+import { photos } from './photos';
+import { recording } from './recording';
+import { settings } from './settings';
+import { stamps } from './stamps';
+import { walk } from './walk';
+
+export const en = {
+  common,
+  lines,
+  map,
+  stamps,
+  photos,
+  recording,
+  walk,
+  history,
+  backup,
+  settings,
+  failures: {
+    ...common.failures,
+    ...photos.failures,
+    ...recording.failures,
+    ...history.failures,
+    ...backup.failures,
+    ...settings.failures,
+  },
+};

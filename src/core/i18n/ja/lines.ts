@@ -1,0 +1,5 @@
+import type { lines as english } from '../en/lines';
+
+export const lines: typeof english = {
+  failures: {},
+};

@@ -1,0 +1,5 @@
+import type { stamps as english } from '../en/stamps';
+
+export const stamps: typeof english = {
+  failures: {},
+};

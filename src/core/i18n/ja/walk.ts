@@ -1,0 +1,5 @@
+import type { walk as english } from '../en/walk';
+
+export const walk: typeof english = {
+  failures: {},
+};

@@ -1,0 +1,30 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+import {
+  type CoreDependencies,
+  createCoreDependencies,
+} from '@/core/core-dependencies';
+import {
+  createPreferenceStore,
+  type PreferenceState,
+} from '@/features/preferences/presentation/preference-store';
+import {
+  createWalkDependencies,
+  type WalkDependencies,
+} from '@/features/walk/walk-dependencies';
+
+import type { Services } from './services';
+
+export interface Dependencies {
+  readonly core: CoreDependencies;
+  readonly preferenceStore: StoreApi<PreferenceState>;
+  readonly walk: WalkDependencies;
+}
+
+/** Builds the one dependency graph. It loads under plain Node and does no I/O. */
+export function createDependencies(services: Services): Dependencies {
+  const core = createCoreDependencies(services);
+  const preferenceStore = createPreferenceStore(services.keyValueStorage);
+  const walk = createWalkDependencies(core, services);
+  return { core, preferenceStore, walk };
+}

@@ -1,5 +1,6 @@
 import { backup } from './backup';
 import { common } from './common';
+import { device } from './device';
 import { history } from './history';
 import { lines } from './lines';
 import { map } from './map';
@@ -11,6 +12,7 @@ import { walk } from './walk';
 
 export const en = {
   common,
+  device,
   lines,
   map,
   stamps,

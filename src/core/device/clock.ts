@@ -1,0 +1,3 @@
+import type { Clock } from '../core-services';
+
+export const clock: Clock = { getTimeMs: () => Date.now() };

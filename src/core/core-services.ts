@@ -14,12 +14,12 @@ export interface IdGenerator {
 }
 
 export interface LocaleSource {
-  getLanguage(): Language;
+  readonly getLanguage: () => Language;
 }
 
 export interface AppLifecycle {
-  isForeground(): boolean;
-  subscribe(listener: () => void): Unsubscribe;
+  readonly isForeground: () => boolean;
+  readonly subscribe: (listener: () => void) => Unsubscribe;
 }
 
 export interface SharedFile {

@@ -1,0 +1,50 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { type ReactNode, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useTranslation } from '../i18n/translation-context';
+import { useNoticeStore } from '../react/core-context';
+import { useContentInsets } from '../react/use-content-insets';
+import { spacing } from '../theme/tokens';
+import { Banner } from './banner';
+
+const CONFIRMATION_TIMEOUT_MS = 4000;
+
+/** Shows the one in-app notice. A failure stays until it is dismissed. */
+export function NoticeHost(): ReactNode {
+  const { text } = useTranslation();
+  const insets = useContentInsets();
+  const notice = useNoticeStore((state) => state.notice);
+  const dismissNotice = useNoticeStore((state) => state.dismissNotice);
+
+  useEffect(() => {
+    if (notice?.kind !== 'confirmation') return undefined;
+    const timer = setTimeout(dismissNotice, CONFIRMATION_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [notice, dismissNotice]);
+
+  if (notice === null) return null;
+  return (
+    <View style={[styles.host, { top: insets.top }]}>
+      {notice.kind === 'failure' ? (
+        <Banner
+          icon={TriangleAlert}
+          iconColor="danger"
+          title={text.failures[notice.failure.code]}
+          onDismiss={dismissNotice}
+        />
+      ) : (
+        <Banner
+          icon={CircleCheck}
+          title={notice.message}
+          onDismiss={dismissNotice}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  host: { left: spacing.large, position: 'absolute', right: spacing.large },
+});

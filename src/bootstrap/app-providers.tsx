@@ -1,0 +1,53 @@
+import { type ReactNode, useEffect } from 'react';
+import { StyleSheet, useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useStore } from 'zustand';
+
+import { TranslationProvider } from '@/core/i18n/translation-context';
+import { CoreContext } from '@/core/react/core-context';
+import { ThemeScope } from '@/core/theme/theme-scope';
+import { MapContext } from '@/features/map/presentation/map-contract';
+import { ViewfinderContext } from '@/features/photos/presentation/viewfinder-contract';
+import { PreferenceContext } from '@/features/preferences/presentation/preference-context';
+
+import type { Dependencies } from './create-dependencies';
+import { startSession } from './start-session';
+import type { Views } from './views';
+
+interface AppProvidersProps {
+  readonly dependencies: Dependencies;
+  readonly views: Views;
+  readonly children: ReactNode;
+}
+
+export function AppProviders({
+  dependencies,
+  views,
+  children,
+}: AppProvidersProps): ReactNode {
+  const { core, preferenceStore } = dependencies;
+  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const lineId = useStore(preferenceStore, (state) => state.activeLineId);
+
+  useEffect(() => startSession(dependencies), [dependencies]);
+
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <CoreContext value={core}>
+        <PreferenceContext value={preferenceStore}>
+          <MapContext value={views}>
+            <ViewfinderContext value={views}>
+              <TranslationProvider>
+                <ThemeScope scheme={scheme} lineId={lineId}>
+                  {children}
+                </ThemeScope>
+              </TranslationProvider>
+            </ViewfinderContext>
+          </MapContext>
+        </PreferenceContext>
+      </CoreContext>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

@@ -1,0 +1,29 @@
+import { Stack } from 'expo-router';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { type ReactNode, useEffect } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { NoticeHost } from '@/core/components/notice-host';
+import { useTheme } from '@/core/theme/theme-scope';
+
+export function RootLayout(): ReactNode {
+  const { background } = useTheme().colors;
+  const isMotionReduced = useReducedMotion();
+
+  useEffect(() => {
+    void setBackgroundColorAsync(background);
+  }, [background]);
+
+  return (
+    <>
+      <Stack
+        screenOptions={{
+          animation: isMotionReduced ? 'fade' : 'default',
+          contentStyle: { backgroundColor: background },
+          headerShown: false,
+        }}
+      />
+      <NoticeHost />
+    </>
+  );
+}

@@ -40,7 +40,7 @@ export function drawHorizontalTitle({ titleJa }: Stamp): Label {
 }
 
 export function drawVerticalTitle({ titleJa }: Stamp): Label {
-  const glyphs = [...titleJa];
+  const glyphs = Array.from(titleJa);
   const height = glyphs.length * VERTICAL_GLYPH_PITCH + 26;
   return {
     background: drawBox(60, 61, BOX_THICKNESS, height),

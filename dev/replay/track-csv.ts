@@ -1,0 +1,61 @@
+import { parse } from 'csv-parse/sync';
+import * as v from 'valibot';
+
+import type { LocationFix } from '@/features/walk/domain/walk-services';
+
+const HEADER = 'timestamp_ms,lat,lon,accuracy_m,speed_mps';
+
+function createNumberSchema(column: string): v.GenericSchema<string, number> {
+  const message = (issue: v.BaseIssue<unknown>): string =>
+    `${column} must be a number, received ${issue.received}`;
+  return v.pipe(
+    v.string(),
+    v.regex(/^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i, message),
+    v.transform(Number),
+    v.finite(message)
+  );
+}
+
+const rowSchema = v.pipe(
+  v.array(v.string()),
+  v.length(5, (issue) => `expected 5 columns, received ${issue.received}`),
+  v.tuple([
+    createNumberSchema('timestamp_ms'),
+    createNumberSchema('lat'),
+    createNumberSchema('lon'),
+    createNumberSchema('accuracy_m'),
+    v.pipe(
+      v.string(),
+      v.transform((text) => (text === '' ? null : text)),
+      v.nullable(createNumberSchema('speed_mps'))
+    ),
+  ])
+);
+
+function parseRow(fields: string[], rowNumber: number): LocationFix {
+  const result = v.safeParse(rowSchema, fields);
+  if (!result.success) {
+    throw new Error(`row ${rowNumber}: ${result.issues[0].message}`);
+  }
+  const [timeMs, lat, lon, accuracyM, speedMps] = result.output;
+  return { timeMs, lat, lon, accuracyM, speedMps };
+}
+
+/** Throws on a malformed file. Row numbers count the header as row 1. */
+export function parseTrackCsv(text: string): LocationFix[] {
+  const [header, ...rows] = parse(text, {
+    bom: true,
+    trim: true,
+    relax_column_count: true,
+    relax_quotes: true,
+    record_delimiter: ['\r\n', '\n'],
+  });
+  if (header?.join() !== HEADER) {
+    throw new Error(`row 1: expected the header "${HEADER}"`);
+  }
+  const fixes = rows.flatMap((fields, index) =>
+    fields.join() === '' ? [] : parseRow(fields, index + 2)
+  );
+  if (fixes.length === 0) throw new Error('row 2: expected at least one fix');
+  return fixes;
+}

@@ -30,5 +30,5 @@ const counterPedometer: Pedometer = {
   },
 };
 
-export const pedometer: Pedometer =
+export const pedometer =
   Platform.OS === 'ios' ? rangePedometer : counterPedometer;

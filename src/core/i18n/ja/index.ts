@@ -2,6 +2,7 @@ import { backup } from './backup';
 import { common } from './common';
 import { device } from './device';
 import { history } from './history';
+import { home } from './home';
 import { lines } from './lines';
 import { map } from './map';
 import { photos } from './photos';
@@ -19,6 +20,7 @@ export const ja = {
   photos,
   recording,
   walk,
+  home,
   history,
   backup,
   settings,

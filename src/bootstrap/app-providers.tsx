@@ -7,6 +7,7 @@ import { TranslationProvider } from '@/core/i18n/translation-context';
 import { CoreContext } from '@/core/react/core-context';
 import { ThemeScope } from '@/core/theme/theme-scope';
 import { MapContext } from '@/features/map/presentation/map-contract';
+import { PhotoContext } from '@/features/photos/presentation/photo-context';
 import { ViewfinderContext } from '@/features/photos/presentation/viewfinder-contract';
 import { PreferenceContext } from '@/features/preferences/presentation/preference-context';
 
@@ -37,11 +38,13 @@ export function AppProviders({
         <PreferenceContext value={preferenceStore}>
           <MapContext value={views}>
             <ViewfinderContext value={views}>
-              <TranslationProvider>
-                <ThemeScope scheme={scheme} lineId={lineId}>
-                  {children}
-                </ThemeScope>
-              </TranslationProvider>
+              <PhotoContext value={dependencies.photos}>
+                <TranslationProvider>
+                  <ThemeScope scheme={scheme} lineId={lineId}>
+                    {children}
+                  </ThemeScope>
+                </TranslationProvider>
+              </PhotoContext>
             </ViewfinderContext>
           </MapContext>
         </PreferenceContext>

@@ -5,6 +5,10 @@ import {
   createCoreDependencies,
 } from '@/core/core-dependencies';
 import {
+  createPhotoDependencies,
+  type PhotoDependencies,
+} from '@/features/photos/photo-dependencies';
+import {
   createPreferenceStore,
   type PreferenceState,
 } from '@/features/preferences/presentation/preference-store';
@@ -18,6 +22,7 @@ import type { Services } from './services';
 export interface Dependencies {
   readonly core: CoreDependencies;
   readonly preferenceStore: StoreApi<PreferenceState>;
+  readonly photos: PhotoDependencies;
   readonly walk: WalkDependencies;
 }
 
@@ -25,6 +30,7 @@ export interface Dependencies {
 export function createDependencies(services: Services): Dependencies {
   const core = createCoreDependencies(services);
   const preferenceStore = createPreferenceStore(services.keyValueStorage);
+  const photos = createPhotoDependencies(core, services);
   const walk = createWalkDependencies(core, services);
-  return { core, preferenceStore, walk };
+  return { core, preferenceStore, photos, walk };
 }

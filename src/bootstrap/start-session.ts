@@ -5,6 +5,7 @@ import type { Dependencies } from './create-dependencies';
 /** Starts the work that only a visible app needs. A headless start skips it. */
 export function startSession({
   core,
+  photos,
   preferenceStore,
 }: Dependencies): Unsubscribe {
   function refreshPermissions(): void {
@@ -14,6 +15,8 @@ export function startSession({
   }
 
   void preferenceStore.getState().loadPreferences();
+  void photos.deleteDrafts();
+  void photos.sweepOrphanFiles();
   refreshPermissions();
 
   const subscriptions = [core.appLifecycle.subscribe(refreshPermissions)];

@@ -1,3 +1,92 @@
 export const photos = {
-  failures: {},
+  formatPhotoLabel: (time: string, comment: string): string =>
+    comment === '' ? `Photo at ${time}` : `Photo at ${time}: ${comment}`,
+  formatChooserTitle: (count: number): string => `${count} photos here`,
+  formatNearStation: (stationName: string): string => `Near ${stationName}`,
+  noPosition: 'No location',
+  camera: {
+    title: 'Camera',
+    close: 'Close camera',
+    shutter: 'Take photo',
+    switchTo: {
+      front: 'Switch to front camera',
+      back: 'Switch to back camera',
+    },
+    flashLabels: { off: 'Flash off', auto: 'Flash auto', on: 'Flash on' },
+    flashModes: { off: 'Off', auto: 'Auto', on: 'On' },
+    permissionTitle: 'Pin photos to your walk',
+    permissionMessage:
+      'Ekiwa uses the camera only when you take a photo. Your photos stay on this phone.',
+    allow: 'Continue',
+    deniedTitle: 'Camera access is off',
+    deniedMessage:
+      'Turn on Camera for Ekiwa in Settings to take photos. Your walk carries on either way.',
+    unavailableTitle: 'The camera didn’t start',
+    unavailableMessage:
+      'Another app may be using it. Close that app and try again.',
+    noWalkTitle: 'No walk in progress',
+    noWalkMessage: 'Start a walk to take photos and pin them to your map.',
+  },
+  review: {
+    imageLabel: 'The photo you took',
+    retake: 'Retake',
+    save: 'Save photo',
+    saved: 'Photo saved',
+    saveSong: 'Save song',
+    askSongTitle: 'Add the song you’re playing',
+    askSongDetail: 'Allow access to Apple Music',
+    formatSong: (title: string, artist: string): string =>
+      `${title} · ${artist}`,
+    discardPhotoTitle: 'Discard this photo?',
+    discardPhotoMessage: 'It hasn’t been saved to your walk yet.',
+  },
+  comment: {
+    label: 'Comment',
+    placeholder: 'What caught your eye?',
+    add: 'Add a comment',
+    edit: 'Edit comment',
+    save: 'Save comment',
+    formatCounter: (length: number, limit: number): string =>
+      `${length}/${limit}`,
+    formatCounterLabel: (length: number, limit: number): string =>
+      `${length} of ${limit} characters`,
+    formatExcess: (count: number): string =>
+      count === 1
+        ? 'Remove 1 character to save.'
+        : `Remove ${count} characters to save.`,
+    discardTitle: 'Discard your comment?',
+    discardMessage: 'What you just typed hasn’t been saved.',
+    discard: 'Discard',
+    keepEditing: 'Keep editing',
+  },
+  detail: {
+    title: 'Photo',
+    viewFullScreen: 'View full screen',
+    mapLabel: 'Map of where this photo was taken',
+    noPositionHint: 'Your position wasn’t known, so this photo has no pin.',
+    missingFile: 'This photo’s file is missing',
+    saveToLibrary: 'Save to Photos',
+    savedToLibrary: 'Saved to Photos',
+    libraryDeniedTitle: 'Ekiwa can’t add to Photos',
+    delete: 'Delete photo',
+    deleteTitle: 'Delete this photo?',
+    deleteMessage:
+      'The photo, its comment and its pin will be removed. This can’t be undone.',
+    deleteSavedMessage:
+      'The photo, its comment and its pin will be removed from Ekiwa. The copy in Photos stays.',
+    deleted: 'Photo deleted',
+    notFoundTitle: 'This photo isn’t here',
+    notFoundMessage: 'It may have been deleted. Your walks are on Home.',
+  },
+  failures: {
+    commentTooLong: 'This comment is too long. Shorten it and save again.',
+    photoCaptureFailed:
+      'Couldn’t take the photo. Check that your phone has free storage and try again.',
+    photoSaveFailed:
+      'Couldn’t save. Your phone may be out of storage. Your photo and comment are still here, so free some space and try again.',
+    photoLibraryDenied:
+      'The photo is safe in Ekiwa. To save a copy, allow Ekiwa to add photos in Settings.',
+    photoLibrarySaveFailed:
+      'Couldn’t save to Photos. Check that your phone has free storage and try again.',
+  },
 };

@@ -25,6 +25,8 @@ export interface Formatters {
   readonly formatShortDate: (timeMs: number) => string;
   /** 10 Apr 2027 */
   readonly formatDate: (timeMs: number) => string;
+  /** The short date in the year of `referenceMs`, with its year otherwise. */
+  readonly formatCompactDate: (timeMs: number, referenceMs: number) => string;
   /** Sat 10 April 2027 */
   readonly formatLongDate: (timeMs: number) => string;
   /** The time alone on the day of `referenceMs`, with its date otherwise. */
@@ -91,6 +93,7 @@ export function createFormatters(language: Language): Formatters {
     ...dayAndMonth,
     year: 'numeric',
   });
+  const formatYear = createDateFormatter(locale, { year: 'numeric' });
 
   function formatKilometers(distanceM: number): Quantity {
     const value = (distanceM / METERS_PER_KILOMETER).toFixed(1);
@@ -101,6 +104,10 @@ export function createFormatters(language: Language): Formatters {
     formatTime,
     formatShortDate,
     formatDate,
+    formatCompactDate: (timeMs, referenceMs) =>
+      formatYear(timeMs) === formatYear(referenceMs)
+        ? formatShortDate(timeMs)
+        : formatDate(timeMs),
     formatLongDate: createDateFormatter(locale, {
       weekday: 'short',
       day: 'numeric',

@@ -1,0 +1,1 @@
+export { StampCollectionScreen as default } from '@/features/history/presentation/screens/stamp-collection-screen';

@@ -1,3 +1,7 @@
 export const map = {
-  failures: {},
+  attribution: '© OpenStreetMap contributors',
+  formatPinLabel: (photoCount: number, stationName: string): string =>
+    photoCount === 1
+      ? `Photo near ${stationName}`
+      : `${photoCount} photos near ${stationName}`,
 };

@@ -11,7 +11,7 @@ const TOLERANCE_M = 4.9;
 
 export interface MapTrackPoint extends Coordinates {
   /** How the point joins its predecessor. A break draws nothing. */
-  readonly connection: 'continuous' | 'gap' | 'break';
+  readonly link: 'continuous' | 'gap' | 'break';
 }
 
 export interface MapTrack {
@@ -67,16 +67,16 @@ export function appendTrackPoints(
     openPoints = [nextStart];
   }
 
-  for (const { lat, lon, connection } of points) {
+  for (const { lat, lon, link } of points) {
     const point = { lat, lon };
     const previous = openPoints.at(-1);
-    if (connection === 'continuous') {
+    if (link === 'continuous') {
       openPoints.push(point);
       if (openPoints.length === CHUNK_POINT_COUNT) freezeOpenChunk(point);
     } else {
       freezeOpenChunk(point);
     }
-    if (connection === 'gap' && previous !== undefined) {
+    if (link === 'gap' && previous !== undefined) {
       const id = `gap-${frozenPolylines.length}`;
       frozenPolylines.push({ id, points: [previous, point], isGap: true });
     }

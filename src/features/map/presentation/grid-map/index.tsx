@@ -1,8 +1,21 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import type { MapProps } from '../map-contract';
+import { MapFrame } from '../map-frame';
+import { Viewport } from './_viewport';
 
-export function GridMap({ label }: MapProps): ReactNode {
-  return <View aria-label={label} style={{ flex: 1 }} />;
+/** The map without tiles. A new line or size starts a new camera. */
+export function GridMap(props: MapProps): ReactNode {
+  return (
+    <MapFrame label={props.label}>
+      {({ width, height }) => (
+        <Viewport
+          key={`${props.scene.lineId} ${width} ${height}`}
+          {...props}
+          width={width}
+          height={height}
+        />
+      )}
+    </MapFrame>
+  );
 }

@@ -1,0 +1,127 @@
+import type { Coordinates } from '@/core/geo/coordinates';
+import { type PlanarPoint, projectCoordinates } from '@/core/geo/projection';
+import type { Station } from '@/features/lines/domain/line';
+
+import { type Bounds, createSquareBounds, hasOverlap } from './bounds';
+import { scalePoint } from './camera';
+import type { MapPhoto } from './map-scene';
+import { getSideBounds, type Side, sortSidesByDirection } from './marker-side';
+import type { StationMarker } from './station-markers';
+
+export const PIN_TARGET_PT = 44;
+/** Clears the marker of a station at the same position. */
+export const PIN_OFFSET_PT = 13;
+const GROUP_DISTANCE_PT = 56;
+
+export interface PhotoPin {
+  /** The earliest photo, which gives the pin its position and thumbnail. */
+  readonly cover: MapPhoto;
+  readonly photoIds: readonly string[];
+  readonly nearestStation: Station;
+  readonly side: Side;
+  /** Points from the line's origin, as is `bounds`. */
+  readonly point: PlanarPoint;
+  readonly bounds: Bounds;
+}
+
+type Placement = Pick<PhotoPin, 'side' | 'bounds'>;
+
+function getDistance(from: PlanarPoint, to: PlanarPoint): number {
+  return Math.hypot(to.x - from.x, to.y - from.y);
+}
+
+function findNearest<Item extends { readonly point: PlanarPoint }>(
+  items: readonly Item[],
+  point: PlanarPoint
+): Item | undefined {
+  let nearest: Item | undefined;
+  let nearestDistance = Infinity;
+  for (const item of items) {
+    const distance = getDistance(item.point, point);
+    if (distance < nearestDistance)
+      [nearest, nearestDistance] = [item, distance];
+  }
+  return nearest;
+}
+
+function createPlacement(point: PlanarPoint, side: Side): Placement {
+  const size = { width: PIN_TARGET_PT, height: PIN_TARGET_PT };
+  return {
+    side,
+    bounds: getSideBounds({ point, side, size, offset: PIN_OFFSET_PT }),
+  };
+}
+
+/** Prefers the inside of the loop, since labels prefer the outside. */
+function findFreePlacement({
+  point,
+  outwardNormal,
+  obstacles,
+}: {
+  readonly point: PlanarPoint;
+  readonly outwardNormal: PlanarPoint;
+  readonly obstacles: readonly Bounds[];
+}): Placement | undefined {
+  return sortSidesByDirection(scalePoint(outwardNormal, -1))
+    .map((side) => createPlacement(point, side))
+    .find(
+      ({ bounds }) => !obstacles.some((other) => hasOverlap(other, bounds))
+    );
+}
+
+/**
+ * A photo joins the nearest pin when that is close, or when a pin of its own
+ * would cover a station or another pin. Appending a photo moves no pin.
+ */
+export function groupPhotoPins({
+  photos,
+  markers,
+  origin,
+  scale,
+}: {
+  readonly photos: readonly MapPhoto[];
+  readonly markers: readonly StationMarker[];
+  readonly origin: Coordinates;
+  readonly scale: number;
+}): PhotoPin[] {
+  const pins: (PhotoPin & { readonly photoIds: string[] })[] = [];
+  const obstacles = markers.map(({ point, diameter }) =>
+    createSquareBounds(point, diameter)
+  );
+
+  for (const photo of photos) {
+    const point = scalePoint(projectCoordinates(photo, origin), scale);
+    const nearestPin = findNearest(pins, point);
+    if (
+      nearestPin &&
+      getDistance(nearestPin.point, point) < GROUP_DISTANCE_PT
+    ) {
+      nearestPin.photoIds.push(photo.id);
+      continue;
+    }
+
+    const marker = findNearest(markers, point);
+    if (marker === undefined) throw new Error('markers must not be empty');
+    const placement = findFreePlacement({
+      point,
+      outwardNormal: marker.normal,
+      obstacles,
+    });
+    if (nearestPin && placement === undefined) {
+      nearestPin.photoIds.push(photo.id);
+      continue;
+    }
+
+    const { side, bounds } = placement ?? createPlacement(point, 'top');
+    pins.push({
+      cover: photo,
+      photoIds: [photo.id],
+      nearestStation: marker.station,
+      point,
+      side,
+      bounds,
+    });
+    obstacles.push(bounds);
+  }
+  return pins;
+}

@@ -5,6 +5,14 @@ import { version } from './package.json';
 
 const APPLICATION_ID = 'app.ekiwa';
 
+/** One family with real weights, so that Japanese fallback glyphs match them. */
+const INTER_FONTS = ['400Regular', '500Medium', '600SemiBold', '700Bold'].map(
+  (style) => ({
+    path: `./node_modules/@expo-google-fonts/inter/${style}/Inter_${style}.ttf`,
+    weight: Number.parseInt(style, 10),
+  })
+);
+
 const iosGoogleMapsApiKey = process.env.GOOGLE_MAPS_IOS_API_KEY;
 const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
 
@@ -40,6 +48,15 @@ const config: ExpoConfig = {
     './plugins/with-blocked-permissions.ts',
     './plugins/with-data-extraction-rules.ts',
     'expo-router',
+    [
+      'expo-font',
+      {
+        ios: { fonts: INTER_FONTS.map(({ path }) => path) },
+        android: {
+          fonts: [{ fontFamily: 'Inter', fontDefinitions: INTER_FONTS }],
+        },
+      },
+    ],
     ['expo-localization', { supportedLocales: ['en', 'ja'] }],
     [
       'expo-location',

@@ -10,6 +10,7 @@ import { MapContext } from '@/features/map/presentation/map-contract';
 import { PhotoContext } from '@/features/photos/presentation/photo-context';
 import { ViewfinderContext } from '@/features/photos/presentation/viewfinder-contract';
 import { PreferenceContext } from '@/features/preferences/presentation/preference-context';
+import { WalkContext } from '@/features/walk/presentation/walk-context';
 
 import type { Dependencies } from './create-dependencies';
 import { startSession } from './start-session';
@@ -39,11 +40,13 @@ export function AppProviders({
           <MapContext value={views}>
             <ViewfinderContext value={views}>
               <PhotoContext value={dependencies.photos}>
-                <TranslationProvider>
-                  <ThemeScope scheme={scheme} lineId={lineId}>
-                    {children}
-                  </ThemeScope>
-                </TranslationProvider>
+                <WalkContext value={dependencies.walk}>
+                  <TranslationProvider>
+                    <ThemeScope scheme={scheme} lineId={lineId}>
+                      {children}
+                    </ThemeScope>
+                  </TranslationProvider>
+                </WalkContext>
               </PhotoContext>
             </ViewfinderContext>
           </MapContext>

@@ -5,10 +5,12 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { NoticeHost } from '@/core/components/notice-host';
 import { useTheme } from '@/core/theme/theme-scope';
+import { useWalkMapNavigation } from '@/features/walk/presentation/use-walk-map-navigation';
 
 export function RootLayout(): ReactNode {
   const { background } = useTheme().colors;
   const isMotionReduced = useReducedMotion();
+  useWalkMapNavigation();
 
   useEffect(() => {
     void setBackgroundColorAsync(background);

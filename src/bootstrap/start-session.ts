@@ -1,4 +1,5 @@
 import type { Unsubscribe } from '@/core/core-services';
+import { startWalkSession } from '@/features/walk/presentation/start-walk-session';
 
 import type { Dependencies } from './create-dependencies';
 
@@ -7,6 +8,7 @@ export function startSession({
   core,
   photos,
   preferenceStore,
+  walk,
 }: Dependencies): Unsubscribe {
   function refreshPermissions(): void {
     if (core.appLifecycle.isForeground()) {
@@ -19,6 +21,9 @@ export function startSession({
   void photos.sweepOrphanFiles();
   refreshPermissions();
 
-  const subscriptions = [core.appLifecycle.subscribe(refreshPermissions)];
+  const subscriptions = [
+    core.appLifecycle.subscribe(refreshPermissions),
+    startWalkSession(core, walk),
+  ];
   return () => subscriptions.forEach((unsubscribe) => unsubscribe());
 }

@@ -1,0 +1,73 @@
+import type { SqlConnection } from '@/core/database/sql-connection';
+import {
+  appendTrackPoints,
+  EMPTY_TRACK,
+  type MapTrack,
+} from '@/features/map/domain/map-track';
+
+import { listArrivals } from '../data/arrival-table';
+import { listTrackPoints } from '../data/track-point-table';
+import { mapWalkRow, WALK_COLUMNS, type WalkRow } from '../data/walk-row';
+import { findCurrentWalk } from '../data/walk-table';
+import { type Arrival, getArrivalCount, type Walk } from '../domain/walk';
+
+/** `arrivals`, `track` and the stamped IDs keep their identity until they change. */
+export interface WalkSnapshot {
+  readonly walk: Walk;
+  readonly arrivals: readonly Arrival[];
+  readonly track: MapTrack;
+  /** Of the last point in `track`. */
+  readonly lastPointTimeMs: number | undefined;
+}
+
+/** The walk in progress, or else the one that started last. */
+export async function findLatestWalk(
+  connection: SqlConnection
+): Promise<Walk | null> {
+  const currentWalk = await findCurrentWalk(connection);
+  if (currentWalk !== null) return currentWalk;
+  const [row] = await connection.getAllAsync<WalkRow>(
+    `SELECT ${WALK_COLUMNS} FROM walks ORDER BY started_at_ms DESC LIMIT 1`,
+    []
+  );
+  return row ? mapWalkRow(row) : null;
+}
+
+function isReusable(snapshot: WalkSnapshot, walk: Walk): boolean {
+  return (
+    snapshot.walk.id === walk.id &&
+    snapshot.walk.recording?.trackRevision === walk.recording?.trackRevision
+  );
+}
+
+/** Reads only what `walk` has gained since `previousSnapshot`. */
+export async function readWalkSnapshot(
+  connection: SqlConnection,
+  walk: Walk,
+  previousSnapshot: WalkSnapshot | null
+): Promise<WalkSnapshot> {
+  const base =
+    previousSnapshot && isReusable(previousSnapshot, walk)
+      ? previousSnapshot
+      : null;
+  const points = await listTrackPoints(
+    connection,
+    walk.id,
+    base?.lastPointTimeMs
+  );
+  const trackFields = {
+    track: appendTrackPoints(
+      base?.track ?? EMPTY_TRACK,
+      points.map(({ lat, lon, link }) => ({ lat, lon, connection: link }))
+    ),
+    lastPointTimeMs: points.at(-1)?.timeMs ?? base?.lastPointTimeMs,
+  };
+
+  if (base?.arrivals.length === getArrivalCount(walk)) {
+    const { stampedStationIds } = base.walk;
+    const { arrivals } = base;
+    return { ...trackFields, walk: { ...walk, stampedStationIds }, arrivals };
+  }
+  const arrivals = await listArrivals(connection, walk.id);
+  return { ...trackFields, walk, arrivals };
+}

@@ -29,8 +29,7 @@ for (const state of loadScreenStates()) {
     await page.addScriptTag({ content: axe.source });
 
     for (const colorScheme of ['light', 'dark'] as const) {
-      await page.emulateMedia({ colorScheme });
-      await app.waitUntilSettled();
+      await app.setColorScheme(colorScheme);
 
       expect.soft(await findSeriousViolations(page), colorScheme).toEqual([]);
     }

@@ -63,7 +63,7 @@ export async function applyVariant(
   { variant, session }: { variant: Variant; session: CDPSession }
 ) {
   await applyPhone(app, { phone: variant.phone, session });
-  await app.page.emulateMedia({ colorScheme: variant.colorScheme });
+  await app.setColorScheme(variant.colorScheme);
   if (variant.textScale !== 1) await scaleText(app.page, variant.textScale);
   await app.simulator.setLanguage(variant.language);
 }

@@ -73,6 +73,16 @@ export function createAppDriver(page: Page) {
       await loadPage(() => page.goto(path ?? page.url()));
     },
 
+    /**
+     * Chromium drops the change event if a render reads the media query before
+     * the next frame, so the screen must be idle on both sides of the change.
+     */
+    async setColorScheme(colorScheme: 'light' | 'dark') {
+      await waitUntilSettled(page);
+      await page.emulateMedia({ colorScheme });
+      await waitUntilSettled(page);
+    },
+
     /** Presses the last visible button named `name`, which is the topmost. */
     async press(name: string | RegExp) {
       await page.getByRole('button', { name }).last().click();

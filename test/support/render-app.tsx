@@ -4,6 +4,7 @@ import { AppProviders } from '@/bootstrap/app-providers';
 import type { Views } from '@/bootstrap/views';
 import { GridMap } from '@/features/map/presentation/grid-map';
 
+import { createFakeViewfinder } from './fake-viewfinder';
 import type { TestEnvironment } from './test-environment';
 
 interface RenderAppOptions {
@@ -21,7 +22,11 @@ export async function renderApp(
   environment: TestEnvironment,
   { initialUrl = '/', views }: RenderAppOptions = {}
 ) {
-  const appViews = { Map: GridMap, Viewfinder: () => null, ...views };
+  const appViews = {
+    Map: GridMap,
+    Viewfinder: createFakeViewfinder(environment),
+    ...views,
+  };
   const { dependencies } = environment;
   const result = renderRouter('src/app', {
     initialUrl,

@@ -9,7 +9,6 @@ import { createPhotoDrafts, type PhotoDrafts } from './data/photo-drafts';
 import { createPhotoFiles, type PhotoFiles } from './data/photo-files';
 import {
   deletePhotoRow,
-  selectPhoto,
   selectWalkPhotos,
   updatePhotoComment,
 } from './data/photo-table';
@@ -27,7 +26,6 @@ export interface PhotoDependencies extends PhotoFiles, PhotoDrafts {
   readonly listWalkPhotos: (
     walkId: string
   ) => ResultAsync<readonly Photo[], Failure>;
-  readonly getPhoto: (photoId: string) => ResultAsync<Photo | null, Failure>;
   readonly savePhoto: SavePhoto;
   readonly editComment: (
     photoId: string,
@@ -57,8 +55,6 @@ export function createPhotoDependencies(
     ...createPhotoDrafts(core),
     listWalkPhotos: (walkId) =>
       database.read((connection) => selectWalkPhotos(connection, walkId)),
-    getPhoto: (photoId) =>
-      database.read((connection) => selectPhoto(connection, photoId)),
     savePhoto: (draft, comment) =>
       savePhoto(draft, comment).andTee(notifyChange),
     editComment: (id, input) =>

@@ -3,9 +3,10 @@ export const photos = {
     comment === '' ? `Photo at ${time}` : `Photo at ${time}: ${comment}`,
   formatChooserTitle: (count: number): string => `${count} photos here`,
   formatNearStation: (stationName: string): string => `Near ${stationName}`,
+  formatDistanceFromStation: (distance: string, stationName: string): string =>
+    `${distance} from ${stationName}`,
   noPosition: 'No location',
   camera: {
-    title: 'Camera',
     close: 'Close camera',
     shutter: 'Take photo',
     switchTo: {
@@ -28,7 +29,6 @@ export const photos = {
     noWalkMessage: 'Start a walk to take photos and pin them to your map.',
   },
   review: {
-    imageLabel: 'The photo you took',
     retake: 'Retake',
     save: 'Save photo',
     saved: 'Photo saved',
@@ -37,27 +37,31 @@ export const photos = {
     askSongDetail: 'Allow access to Apple Music',
     formatSong: (title: string, artist: string): string =>
       `${title} · ${artist}`,
-    discardPhotoTitle: 'Discard this photo?',
-    discardPhotoMessage: 'It hasn’t been saved to your walk yet.',
   },
   comment: {
     label: 'Comment',
     placeholder: 'What caught your eye?',
     add: 'Add a comment',
-    edit: 'Edit comment',
+    formatEditLabel: (comment: string): string => `Edit comment: ${comment}`,
     save: 'Save comment',
     formatCounter: (length: number, limit: number): string =>
       `${length}/${limit}`,
-    formatCounterLabel: (length: number, limit: number): string =>
-      `${length} of ${limit} characters`,
     formatExcess: (count: number): string =>
       count === 1
         ? 'Remove 1 character to save.'
         : `Remove ${count} characters to save.`,
-    discardTitle: 'Discard your comment?',
-    discardMessage: 'What you just typed hasn’t been saved.',
-    discard: 'Discard',
-    keepEditing: 'Keep editing',
+  },
+  discard: {
+    photo: {
+      title: 'Discard this photo?',
+      message: 'It hasn’t been saved to your walk yet.',
+    },
+    comment: {
+      title: 'Discard your comment?',
+      message: 'What you just typed hasn’t been saved.',
+    },
+    confirm: 'Discard',
+    cancel: 'Keep editing',
   },
   detail: {
     title: 'Photo',
@@ -67,6 +71,7 @@ export const photos = {
     missingFile: 'This photo’s file is missing',
     saveToLibrary: 'Save to Photos',
     savedToLibrary: 'Saved to Photos',
+    libraryConfirmation: 'A copy is now in Photos',
     libraryDeniedTitle: 'Ekiwa can’t add to Photos',
     delete: 'Delete photo',
     deleteTitle: 'Delete this photo?',
@@ -74,6 +79,7 @@ export const photos = {
       'The photo, its comment and its pin will be removed. This can’t be undone.',
     deleteSavedMessage:
       'The photo, its comment and its pin will be removed from Ekiwa. The copy in Photos stays.',
+    confirmDelete: 'Delete',
     deleted: 'Photo deleted',
     notFoundTitle: 'This photo isn’t here',
     notFoundMessage: 'It may have been deleted. Your walks are on Home.',

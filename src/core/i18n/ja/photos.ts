@@ -5,9 +5,10 @@ export const photos: typeof english = {
     comment === '' ? `${time}の写真` : `${time}の写真：${comment}`,
   formatChooserTitle: (count) => `この場所の写真 ${count}枚`,
   formatNearStation: (stationName) => `${stationName}駅付近`,
+  formatDistanceFromStation: (distance, stationName) =>
+    `${stationName}駅から${distance}`,
   noPosition: '位置情報なし',
   camera: {
-    title: 'カメラ',
     close: 'カメラを閉じる',
     shutter: '撮影する',
     switchTo: { front: 'インカメラに切り替え', back: '背面カメラに切り替え' },
@@ -31,7 +32,6 @@ export const photos: typeof english = {
     noWalkMessage: 'ウォークを始めると、撮った写真を地図に残せます。',
   },
   review: {
-    imageLabel: '撮影した写真',
     retake: '撮り直す',
     save: '写真を保存',
     saved: '写真を保存しました',
@@ -39,22 +39,27 @@ export const photos: typeof english = {
     askSongTitle: '再生中の曲を写真に残す',
     askSongDetail: 'Apple Musicへのアクセスを許可',
     formatSong: (title, artist) => `${title} / ${artist}`,
-    discardPhotoTitle: 'この写真を破棄しますか？',
-    discardPhotoMessage: 'この写真はまだ保存されていません。',
   },
   comment: {
     label: 'コメント',
     placeholder: 'ひとこと残しましょう',
     add: 'コメントを追加',
-    edit: 'コメントを編集',
+    formatEditLabel: (comment) => `コメントを編集：${comment}`,
     save: 'コメントを保存',
     formatCounter: (length, limit) => `${length}/${limit}`,
-    formatCounterLabel: (length, limit) => `${limit}文字中${length}文字`,
     formatExcess: (count) => `${count}文字オーバーしています`,
-    discardTitle: 'コメントを破棄しますか？',
-    discardMessage: '入力した内容はまだ保存されていません。',
-    discard: '破棄する',
-    keepEditing: '編集を続ける',
+  },
+  discard: {
+    photo: {
+      title: 'この写真を破棄しますか？',
+      message: 'この写真はまだ保存されていません。',
+    },
+    comment: {
+      title: 'コメントを破棄しますか？',
+      message: '入力した内容はまだ保存されていません。',
+    },
+    confirm: '破棄する',
+    cancel: '編集を続ける',
   },
   detail: {
     title: '写真',
@@ -65,6 +70,7 @@ export const photos: typeof english = {
     missingFile: '写真のファイルが見つかりません',
     saveToLibrary: '写真アプリに保存',
     savedToLibrary: '写真アプリに保存済み',
+    libraryConfirmation: '写真アプリに保存しました',
     libraryDeniedTitle: '写真アプリに保存できません',
     delete: '写真を削除',
     deleteTitle: 'この写真を削除しますか？',
@@ -72,6 +78,7 @@ export const photos: typeof english = {
       '写真とコメント、地図のピンが削除されます。この操作は取り消せません。',
     deleteSavedMessage:
       '写真とコメント、地図のピンがEkiwaから削除されます。写真アプリに保存した写真は残ります。',
+    confirmDelete: '削除する',
     deleted: '写真を削除しました',
     notFoundTitle: '写真が見つかりません',
     notFoundMessage: '削除された可能性があります。記録はホームから開けます。',

@@ -1,0 +1,1 @@
+export { PhotoDetailScreen as default } from '@/features/history/presentation/screens/photo-detail-screen';

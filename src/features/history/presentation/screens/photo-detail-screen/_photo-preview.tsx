@@ -1,0 +1,63 @@
+import Maximize from 'lucide-react-native/icons/maximize-2';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { FrostedPanel } from '@/core/components/frosted-panel';
+import { Icon } from '@/core/components/icon';
+import { Touchable } from '@/core/components/touchable';
+import { useTranslation } from '@/core/i18n/translation-context';
+import { radii, spacing } from '@/core/theme/tokens';
+import type { Photo } from '@/features/photos/domain/photo';
+import { PhotoImage } from '@/features/photos/presentation/photo-image';
+
+import { PhotoViewer } from './_photo-viewer';
+
+/** Of the window. It leaves the comment visible below a portrait photo. */
+const MAX_HEIGHT_FRACTION = 0.56;
+
+export function PhotoPreview({ photo }: { readonly photo: Photo }): ReactNode {
+  const { detail } = useTranslation().text.photos;
+  const windowSize = useWindowDimensions();
+  const [isViewerOpen, setIsViewerOpen] = useState(false);
+  const [isFileMissing, setIsFileMissing] = useState(false);
+  const height = Math.min(
+    ((windowSize.width - 2 * spacing.xLarge) * photo.height) / photo.width,
+    windowSize.height * MAX_HEIGHT_FRACTION
+  );
+
+  return (
+    <>
+      <Touchable
+        role={isFileMissing ? 'img' : 'button'}
+        aria-label={isFileMissing ? detail.missingFile : detail.viewFullScreen}
+        onPress={() => setIsViewerOpen(!isFileMissing)}
+        style={[styles.frame, { height }]}
+      >
+        <PhotoImage
+          filePath={photo.filePath}
+          contentFit="cover"
+          onError={() => setIsFileMissing(true)}
+        />
+        {!isFileMissing && (
+          <FrostedPanel radius={radii.full} style={styles.badge}>
+            <Icon icon={Maximize} size="small" />
+          </FrostedPanel>
+        )}
+      </Touchable>
+      {isViewerOpen && (
+        <PhotoViewer photo={photo} onClose={() => setIsViewerOpen(false)} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    alignItems: 'flex-end',
+    borderRadius: radii.panel,
+    justifyContent: 'flex-end',
+    marginBottom: spacing.xSmall,
+    overflow: 'hidden',
+  },
+  badge: { margin: spacing.medium, padding: spacing.small },
+});

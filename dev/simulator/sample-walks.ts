@@ -9,12 +9,18 @@ export interface SampleWalk {
   /** A pause halfway through the walk. */
   readonly pauseHours?: number;
   readonly isAbandoned?: boolean;
+  readonly photoCount?: number;
 }
 
 export const SAMPLE_WALKS = {
-  yamanoteLoop: { startStationId: 'tokyo', daysAgo: 7 },
+  yamanoteLoop: { startStationId: 'tokyo', daysAgo: 7, photoCount: 8 },
   osakaLoop: { startStationId: 'tennoji', direction: 'ccw', daysAgo: 21 },
-  threeStations: { startStationId: 'shibuya', legCount: 2, daysAgo: 2 },
+  threeStations: {
+    startStationId: 'shibuya',
+    legCount: 2,
+    daysAgo: 2,
+    photoCount: 3,
+  },
   noSegment: { startStationId: 'ueno', legCount: 0, daysAgo: 4 },
   twoDays: {
     startStationId: 'ikebukuro',

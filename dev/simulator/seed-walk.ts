@@ -12,6 +12,7 @@ import { createLoopPath } from '../tracks/loop-path';
 import { deliverFixes, type RecordingTarget } from '../tracks/record-walk';
 import { unwrapResult } from '../tracks/unwrap-result';
 import type { SampleWalk } from './sample-walks';
+import { seedPhotos } from './seed-photos';
 import type { SimulatorContext } from './simulator-context';
 
 const FIX_INTERVAL_MS = 15_000;
@@ -76,6 +77,8 @@ export async function seedWalk(
   await unwrapResult(
     sample.isAbandoned ? recorder.abandonWalk() : recorder.finishWalk()
   );
+
+  await seedPhotos(context, id, sample.photoCount ?? 0);
 
   // The app's own recorder does this, so that its subscribers see the walk.
   await unwrapResult(

@@ -4,19 +4,14 @@ import { createApp } from '@/bootstrap/create-app';
 import { createDependencies } from '@/bootstrap/create-dependencies';
 import { GridMap } from '@/features/map/presentation/grid-map';
 
-import { createSimulator, type Simulator } from '../simulator/create-simulator';
+import { createSimulator } from '../simulator/create-simulator';
+import { SimulatorLayer } from '../simulator/panel/simulator-layer';
 import { restoreStores } from '../simulator/restore-stores';
 import { createSimulatedDatabase } from '../simulator/simulated-database';
 import { openBrowserFileSystem } from './browser-file-system';
 import { createBrowserServices } from './browser-services';
 import { createFakeViewfinder } from './fake-viewfinder';
-
-declare global {
-  interface Window {
-    /** Set once the app has mounted. */
-    simulator?: Simulator;
-  }
-}
+import { getHostWindow, isAppFrame, publishSimulator } from './preview-window';
 
 export async function loadPreviewApp(): Promise<ComponentType> {
   const { device, store } = await restoreStores();
@@ -33,7 +28,7 @@ export async function loadPreviewApp(): Promise<ComponentType> {
     services,
     store,
     deleteAllFiles: () => fileSystem.deleteAllFiles(),
-    restartApp: () => window.location.assign('/'),
+    restartApp: () => getHostWindow().location.assign('/'),
   });
   const App = createApp(dependencies, {
     Map: GridMap,
@@ -41,10 +36,12 @@ export async function loadPreviewApp(): Promise<ComponentType> {
   });
 
   return function PreviewApp() {
-    useEffect(() => {
-      window.simulator = simulator;
-    }, []);
+    useEffect(() => publishSimulator(simulator), []);
 
-    return <App />;
+    return (
+      <SimulatorLayer simulator={simulator} hasDrawer={!isAppFrame()}>
+        <App />
+      </SimulatorLayer>
+    );
   };
 }

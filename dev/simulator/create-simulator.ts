@@ -1,5 +1,9 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { CurrentWalk } from '@/features/walk/domain/walk';
+
 import { type AppCommands, createAppCommands } from './app-commands';
-import { createCurrentWalkStore } from './current-walk-store';
+import { followCurrentWalk } from './follow-current-walk';
 import { createDeviceCommands, type DeviceCommands } from './device-commands';
 import { getFirstStation, getStationPosition } from './movements';
 import { updateCurrentFix } from './sensors';
@@ -53,13 +57,15 @@ function followActiveLine(context: SimulatorContext): void {
 export function createSimulator(
   options: Omit<SimulatorContext, 'currentWalkStore'>
 ): Simulator {
-  const currentWalkStore = createCurrentWalkStore(options.dependencies);
+  const currentWalkStore = createStore<CurrentWalk | null>(() => null);
   const context = { ...options, currentWalkStore };
   const walker = createWalker(context);
 
   updateCurrentFix(context);
   followActiveLine(context);
-  startClock(context, walker);
+  void followCurrentWalk(options.dependencies, currentWalkStore).then(() =>
+    startClock(context, walker)
+  );
 
   return {
     ...createAppCommands(context),

@@ -35,8 +35,6 @@ export interface SimulatorState {
 
 export type SimulatorStore = StoreApi<SimulatorState>;
 
-export const SPEED_FACTORS = [1, 60, 200, 600] as const;
-
 export const INITIAL_SIMULATOR_STATE: SimulatorState = {
   position: getStationPosition(getStation('tokyo')),
   destination: null,

@@ -1,0 +1,5 @@
+import type { Simulator } from '../create-simulator';
+
+export interface SimulatorProps {
+  readonly simulator: Simulator;
+}

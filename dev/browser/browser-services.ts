@@ -8,6 +8,7 @@ import { createFakeWalkServices } from '../fakes/fake-walk-services';
 import type { SimulatedDatabase } from '../simulator/simulated-database';
 import { simulatorStorage } from '../simulator/simulator-storage';
 import type { BrowserFileSystem } from './browser-file-system';
+import { browserViewCapturer } from './browser-view-capturer';
 import { canvasImageResizer } from './canvas-image-resizer';
 import { createDownloadShareSheet } from './download-share-sheet';
 
@@ -33,5 +34,6 @@ export function createBrowserServices({
     keyValueStorage: simulatorStorage,
     openDatabaseConnection: database.openConnection,
     shareSheet: createDownloadShareSheet(fileSystem),
+    viewCapturer: browserViewCapturer,
   };
 }

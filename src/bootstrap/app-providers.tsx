@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import { TranslationProvider } from '@/core/i18n/translation-context';
 import { CoreContext } from '@/core/react/core-context';
 import { ThemeScope } from '@/core/theme/theme-scope';
+import { HistoryContext } from '@/features/history/presentation/history-context';
 import { MapContext } from '@/features/map/presentation/map-contract';
 import { PhotoContext } from '@/features/photos/presentation/photo-context';
 import { ViewfinderContext } from '@/features/photos/presentation/viewfinder-contract';
@@ -41,11 +42,13 @@ export function AppProviders({
             <ViewfinderContext value={views}>
               <PhotoContext value={dependencies.photos}>
                 <WalkContext value={dependencies.walk}>
-                  <TranslationProvider>
-                    <ThemeScope scheme={scheme} lineId={lineId}>
-                      {children}
-                    </ThemeScope>
-                  </TranslationProvider>
+                  <HistoryContext value={dependencies.history}>
+                    <TranslationProvider>
+                      <ThemeScope scheme={scheme} lineId={lineId}>
+                        {children}
+                      </ThemeScope>
+                    </TranslationProvider>
+                  </HistoryContext>
                 </WalkContext>
               </PhotoContext>
             </ViewfinderContext>

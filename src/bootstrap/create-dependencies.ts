@@ -5,6 +5,10 @@ import {
   createCoreDependencies,
 } from '@/core/core-dependencies';
 import {
+  createHistoryDependencies,
+  type HistoryDependencies,
+} from '@/features/history/history-dependencies';
+import {
   createPhotoDependencies,
   type PhotoDependencies,
 } from '@/features/photos/photo-dependencies';
@@ -24,6 +28,7 @@ export interface Dependencies {
   readonly preferenceStore: StoreApi<PreferenceState>;
   readonly photos: PhotoDependencies;
   readonly walk: WalkDependencies;
+  readonly history: HistoryDependencies;
 }
 
 /** Builds the one dependency graph. It loads under plain Node and does no I/O. */
@@ -32,5 +37,10 @@ export function createDependencies(services: Services): Dependencies {
   const preferenceStore = createPreferenceStore(services.keyValueStorage);
   const photos = createPhotoDependencies(core, services);
   const walk = createWalkDependencies(core, services);
-  return { core, preferenceStore, photos, walk };
+  const history = createHistoryDependencies(core, {
+    photos,
+    recorder: walk.recorder,
+    viewCapturer: services.viewCapturer,
+  });
+  return { core, preferenceStore, photos, walk, history };
 }

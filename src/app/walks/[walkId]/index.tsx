@@ -1,0 +1,1 @@
+export { ResultScreen as default } from '@/features/history/presentation/screens/result-screen';

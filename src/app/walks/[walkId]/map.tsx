@@ -1,0 +1,1 @@
+export { ResultMapScreen as default } from '@/features/history/presentation/screens/result-map-screen';

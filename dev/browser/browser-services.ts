@@ -5,12 +5,14 @@ import { createFakeCoreServices } from '../fakes/fake-core-services';
 import type { FakeDevice } from '../fakes/fake-device';
 import { createFakePhotoServices } from '../fakes/fake-photo-services';
 import { createFakeWalkServices } from '../fakes/fake-walk-services';
+import { createFflateArchive } from '../fakes/fflate-archive';
 import type { SimulatedDatabase } from '../simulator/simulated-database';
 import { simulatorStorage } from '../simulator/simulator-storage';
 import type { BrowserFileSystem } from './browser-file-system';
 import { browserViewCapturer } from './browser-view-capturer';
 import { canvasImageResizer } from './canvas-image-resizer';
 import { createDownloadShareSheet } from './download-share-sheet';
+import { createInputFilePicker } from './input-file-picker';
 
 interface BrowserServiceOptions {
   readonly database: SimulatedDatabase;
@@ -28,6 +30,8 @@ export function createBrowserServices({
     ...createFakeCoreServices(device),
     ...createFakePhotoServices(device),
     ...createFakeWalkServices(device),
+    archive: createFflateArchive(fileSystem),
+    filePicker: createInputFilePicker(fileSystem),
     fileSystem,
     idGenerator,
     imageResizer: canvasImageResizer,

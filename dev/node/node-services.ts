@@ -10,6 +10,7 @@ import type { FakeDevice } from '../fakes/fake-device';
 import { createFakePhotoServices } from '../fakes/fake-photo-services';
 import { createFakeWalkServices } from '../fakes/fake-walk-services';
 import { createMemoryStorage } from '../fakes/memory-storage';
+import { createNodeBackupServices } from './node-backup-services';
 import { createNodeFileSystem } from './node-file-system';
 
 interface NodeServiceOptions {
@@ -29,6 +30,7 @@ export function createNodeServices({
     ...createFakeCoreServices(device),
     ...createFakePhotoServices(device),
     ...createFakeWalkServices(device),
+    ...createNodeBackupServices(rootDirectory),
     fileSystem,
     idGenerator: { createId: randomUUID },
     imageResizer: {

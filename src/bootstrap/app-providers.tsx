@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import { TranslationProvider } from '@/core/i18n/translation-context';
 import { CoreContext } from '@/core/react/core-context';
 import { ThemeScope } from '@/core/theme/theme-scope';
+import { BackupContext } from '@/features/backup/presentation/backup-context';
 import { HistoryContext } from '@/features/history/presentation/history-context';
 import { MapContext } from '@/features/map/presentation/map-contract';
 import { PhotoContext } from '@/features/photos/presentation/photo-context';
@@ -43,11 +44,13 @@ export function AppProviders({
               <PhotoContext value={dependencies.photos}>
                 <WalkContext value={dependencies.walk}>
                   <HistoryContext value={dependencies.history}>
-                    <TranslationProvider>
-                      <ThemeScope scheme={scheme} lineId={lineId}>
-                        {children}
-                      </ThemeScope>
-                    </TranslationProvider>
+                    <BackupContext value={dependencies.backup}>
+                      <TranslationProvider>
+                        <ThemeScope scheme={scheme} lineId={lineId}>
+                          {children}
+                        </ThemeScope>
+                      </TranslationProvider>
+                    </BackupContext>
                   </HistoryContext>
                 </WalkContext>
               </PhotoContext>

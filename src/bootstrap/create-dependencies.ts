@@ -5,6 +5,10 @@ import {
   createCoreDependencies,
 } from '@/core/core-dependencies';
 import {
+  type BackupDependencies,
+  createBackupDependencies,
+} from '@/features/backup/backup-dependencies';
+import {
   createHistoryDependencies,
   type HistoryDependencies,
 } from '@/features/history/history-dependencies';
@@ -28,6 +32,7 @@ export interface Dependencies {
   readonly preferenceStore: StoreApi<PreferenceState>;
   readonly photos: PhotoDependencies;
   readonly walk: WalkDependencies;
+  readonly backup: BackupDependencies;
   readonly history: HistoryDependencies;
 }
 
@@ -42,5 +47,10 @@ export function createDependencies(services: Services): Dependencies {
     recorder: walk.recorder,
     viewCapturer: services.viewCapturer,
   });
-  return { core, preferenceStore, photos, walk, history };
+  const backup = createBackupDependencies({
+    ...services,
+    ...core,
+    sweepOrphanFiles: photos.sweepOrphanFiles,
+  });
+  return { core, preferenceStore, photos, walk, history, backup };
 }

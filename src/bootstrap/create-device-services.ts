@@ -9,6 +9,8 @@ import { idGenerator } from '@/core/device/id-generator';
 import { localeSource } from '@/core/device/locale-source';
 import { createPermissions } from '@/core/device/permissions/create-permissions';
 import { shareSheet } from '@/core/device/share-sheet';
+import { archive } from '@/features/backup/data/device/archive';
+import { filePicker } from '@/features/backup/data/device/file-picker';
 import { imageResizer } from '@/features/photos/data/device/image-resizer';
 import { nowPlaying } from '@/features/photos/data/device/now-playing';
 import { photoLibrary } from '@/features/photos/data/device/photo-library';
@@ -25,7 +27,9 @@ export function createDeviceServices(): Services {
   return {
     appLifecycle,
     appVersion: getAppVersion(),
+    archive,
     clock,
+    filePicker,
     fileSystem,
     idGenerator,
     imageResizer,

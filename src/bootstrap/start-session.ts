@@ -5,6 +5,7 @@ import type { Dependencies } from './create-dependencies';
 
 /** Starts the work that only a visible app needs. A headless start skips it. */
 export function startSession({
+  backup,
   core,
   photos,
   preferenceStore,
@@ -19,6 +20,7 @@ export function startSession({
   void preferenceStore.getState().loadPreferences();
   void photos.deleteDrafts();
   void photos.sweepOrphanFiles();
+  void backup.deleteTransferFiles();
   refreshPermissions();
 
   const subscriptions = [

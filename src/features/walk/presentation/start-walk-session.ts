@@ -2,6 +2,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 
 import type { CoreDependencies } from '@/core/core-dependencies';
 import type { Unsubscribe } from '@/core/core-services';
+import type { Notice } from '@/core/notices/notice-store';
 import type { PermissionState } from '@/core/permissions/permission-store';
 import { getStation } from '@/features/lines/domain/line-catalog';
 
@@ -11,6 +12,12 @@ import type { WalkDependencies } from '../walk-dependencies';
 import { selectCurrentWalk, type WalkStoreState } from './walk-store';
 
 const SENSOR_PERMISSION_KINDS = ['location', 'motion'] as const;
+
+export function isLocationNotice(notice: Notice | null): boolean {
+  return (
+    notice?.kind === 'failure' && notice.failure.code === 'locationStartFailed'
+  );
+}
 
 function hasSensorPermissionChanged(
   { statuses }: PermissionState,
@@ -57,10 +64,7 @@ function startForegroundWork(
 
   function synchronizeRecording(): void {
     const { notice, dismissNotice, showFailure } = noticeStore.getState();
-    const isNoticeStale =
-      notice?.kind === 'failure' &&
-      notice.failure.code === 'locationStartFailed';
-    if (isNoticeStale) dismissNotice();
+    if (isLocationNotice(notice)) dismissNotice();
     void recorder.synchronizeRecording().orTee(showFailure);
   }
 

@@ -49,9 +49,11 @@ export function ArrivalOverlay({
     );
   }
 
+  const hasEnded = progress.nextStationId === null;
+  const closeLabel = hasEnded ? text.stamps.seeResult : text.stamps.keepWalking;
   const action = progress.isLoopClosed
     ? { label: text.stamps.continue, onPress: () => setAreStampsSeen(true) }
-    : { label: text.stamps.keepWalking, onPress: onClose };
+    : { label: closeLabel, onPress: onClose };
   return (
     <TicketOverlay label={text.stamps.title} action={action}>
       <StampTicket

@@ -1,0 +1,1 @@
+export { StampBookScreen as default } from '@/features/walk/presentation/screens/stamp-book-screen';

@@ -1,0 +1,1 @@
+export { StartSetupScreen as default } from '@/features/walk/presentation/screens/start-setup-screen';

@@ -1,0 +1,1 @@
+export { WalkMapScreen as default } from '@/features/walk/presentation/screens/walk-map-screen';

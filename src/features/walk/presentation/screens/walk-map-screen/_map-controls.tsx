@@ -1,0 +1,101 @@
+import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Locate from 'lucide-react-native/icons/locate';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { FrostedPanel } from '@/core/components/frosted-panel';
+import { Icon } from '@/core/components/icon';
+import { IconButton } from '@/core/components/icon-button';
+import { Text } from '@/core/components/text';
+import { Touchable } from '@/core/components/touchable';
+import { useTranslation } from '@/core/i18n/translation-context';
+import { paths } from '@/core/navigation/paths';
+import { radii, sizes, spacing } from '@/core/theme/tokens';
+import { getLine } from '@/features/lines/domain/line-catalog';
+import { LoopDiagram } from '@/features/lines/presentation/loop-diagram';
+
+import type { Walk } from '../../../domain/walk';
+import { getLoopProgress } from '../../../domain/walk-progress';
+
+const LOOP_SIZE = { width: 30, height: 38, strokeWidth: 3 };
+/** A wider chip would cover the map provider's logo. */
+const MAX_CHIP_FONT_SCALE = 1.2;
+
+interface MapControlsProps {
+  readonly walk: Walk;
+  readonly isFollowing: boolean;
+  readonly onRecenter: () => void;
+}
+
+export function MapControls({
+  walk,
+  isFollowing,
+  onRecenter,
+}: MapControlsProps): ReactNode {
+  const { text } = useTranslation();
+  const { map } = text.walk;
+  const stampCount = walk.stampedStationIds.length;
+  const stationCount = getLine(walk.lineId).stationIds.length;
+
+  return (
+    <View style={styles.controls}>
+      <Touchable
+        aria-label={map.formatProgressLabel(
+          text.stamps.formatStampCount(stampCount, stationCount)
+        )}
+        onPress={() => router.navigate(paths.getResult(walk.id))}
+      >
+        <FrostedPanel radius={radii.full} style={styles.chip}>
+          <LoopDiagram
+            lineId={walk.lineId}
+            progress={getLoopProgress(walk)}
+            {...LOOP_SIZE}
+          />
+          <View>
+            <Text
+              variant="bodyMediumStrong"
+              isTabular
+              maxFontSizeMultiplier={MAX_CHIP_FONT_SCALE}
+            >
+              {stampCount}/{stationCount}
+            </Text>
+            <Text
+              variant="labelSmall"
+              color="textSecondary"
+              maxFontSizeMultiplier={MAX_CHIP_FONT_SCALE}
+            >
+              {map.stamps}
+            </Text>
+          </View>
+          <Icon icon={ChevronRight} size="small" color="textSecondary" />
+        </FrostedPanel>
+      </Touchable>
+      <IconButton
+        icon={isFollowing ? LocateFixed : Locate}
+        label={map.recenter}
+        variant="floating"
+        onPress={onRecenter}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: {
+    alignItems: 'center',
+    alignSelf: 'flex-end',
+    flexDirection: 'row',
+    gap: spacing.small,
+    marginBottom: spacing.medium,
+    marginRight: spacing.large,
+  },
+  chip: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: spacing.xxSmall,
+    minHeight: sizes.iconButton,
+    paddingHorizontal: spacing.small,
+  },
+});

@@ -1,0 +1,64 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { FrostedPanel } from '@/core/components/frosted-panel';
+import { IconButton } from '@/core/components/icon-button';
+import { Metric } from '@/core/components/metric';
+import { useTranslation } from '@/core/i18n/translation-context';
+import { navigateBack } from '@/core/navigation/navigate-back';
+import { createThemedStyles } from '@/core/theme/create-themed-styles';
+import { borderWidths, spacing } from '@/core/theme/tokens';
+
+import type { Walk } from '../../../domain/walk';
+import { ElapsedTime } from '../../elapsed-time';
+
+export function MetricsPanel({ walk }: { readonly walk: Walk }): ReactNode {
+  const styles = useStyles();
+  const { text, formatCount, formatKilometers } = useTranslation();
+  const { map } = text.walk;
+
+  return (
+    <FrostedPanel style={styles.panel}>
+      <IconButton
+        icon={ChevronLeft}
+        label={text.common.back}
+        variant="plain"
+        onPress={navigateBack}
+      />
+      <View style={styles.metrics}>
+        <ElapsedTime walk={walk} label={map.elapsed} style={styles.metric} />
+        <Metric
+          label={map.distance}
+          {...formatKilometers(walk.distanceM)}
+          style={styles.metric}
+        />
+        <Metric
+          label={map.steps}
+          value={formatCount(walk.steps)}
+          style={styles.metric}
+        />
+      </View>
+    </FrostedPanel>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  panel: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    paddingLeft: spacing.xSmall,
+    paddingRight: spacing.small,
+    paddingVertical: spacing.small,
+  },
+  metrics: {
+    borderLeftColor: colors.separator,
+    borderLeftWidth: borderWidths.thin,
+    columnGap: spacing.small,
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    paddingLeft: spacing.large,
+  },
+  metric: { flexGrow: 1 },
+}));

@@ -43,5 +43,13 @@ export function createNodeServices({
     },
     keyValueStorage: createMemoryStorage(),
     openDatabaseConnection: async () => connection,
+    viewCapturer: {
+      // Nothing draws a view under Node, so the file holds the requested size.
+      captureView: async ({ widthPx, heightPx }) => {
+        const path = `cache/${randomUUID()}.png` as const;
+        await fileSystem.writeText(path, `${widthPx}x${heightPx}`);
+        return fileSystem.getUri(path);
+      },
+    },
   };
 }

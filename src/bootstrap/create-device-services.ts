@@ -11,6 +11,7 @@ import { createPermissions } from '@/core/device/permissions/create-permissions'
 import { shareSheet } from '@/core/device/share-sheet';
 import { archive } from '@/features/backup/data/device/archive';
 import { filePicker } from '@/features/backup/data/device/file-picker';
+import { viewCapturer } from '@/features/history/data/device/view-capturer';
 import { imageResizer } from '@/features/photos/data/device/image-resizer';
 import { nowPlaying } from '@/features/photos/data/device/now-playing';
 import { photoLibrary } from '@/features/photos/data/device/photo-library';
@@ -46,5 +47,6 @@ export function createDeviceServices(): Services {
     reminderScheduler,
     routeSource: straightRouteSource,
     shareSheet,
+    viewCapturer,
   };
 }

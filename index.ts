@@ -8,8 +8,6 @@ import { defineLocationTask } from '@/features/walk/data/device/location-task';
 
 const dependencies = createDependencies(createDeviceServices());
 
-defineLocationTask((fixes) =>
-  dependencies.walk.recorder.recordLocationBatch(fixes)
-);
+defineLocationTask(dependencies.walk.recorder.recordLocationBatch);
 
 registerRootComponent(createApp(dependencies, deviceViews));

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/core/components/not-found-screen';
+export { HomeScreen as default } from '@/features/history/presentation/screens/home-screen';

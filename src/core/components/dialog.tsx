@@ -15,6 +15,8 @@ import { Text } from './text';
 interface DialogProps {
   readonly icon: LucideIcon;
   readonly isDestructive?: boolean;
+  /** Ignores a tap outside the card. The back button still closes it. */
+  readonly isBlocking?: boolean;
   readonly title: string;
   readonly message: string;
   readonly actions: readonly ButtonProps[];
@@ -26,6 +28,7 @@ interface DialogProps {
 export function Dialog({
   icon,
   isDestructive = false,
+  isBlocking = false,
   title,
   message,
   actions,
@@ -37,7 +40,7 @@ export function Dialog({
 
   return (
     <Overlay label={title} onClose={onClose}>
-      <Scrim onPress={onClose} />
+      <Scrim onPress={isBlocking ? undefined : onClose} />
       <View style={[styles.frame, { paddingTop: top, paddingBottom: bottom }]}>
         <FadeIn style={styles.card}>
           <ScrollView bounces={false} contentContainerStyle={styles.content}>

@@ -1,3 +1,5 @@
+import type { Result, ResultAsync } from 'neverthrow';
+
 import type { Dictionary } from '@/core/i18n/dictionary';
 
 /** Every failure code has a message in the dictionary. */
@@ -12,3 +14,6 @@ export interface Failure {
 export function toFailure(code: FailureCode): (cause: unknown) => Failure {
   return (cause) => ({ code, cause });
 }
+
+export type PendingResult<Value> =
+  Promise<Result<Value, Failure>> | ResultAsync<Value, Failure>;

@@ -1,7 +1,6 @@
-import type { Result } from 'neverthrow';
 import { useRef, useState } from 'react';
 
-import type { Failure } from '../errors/failure';
+import type { PendingResult } from '../errors/failure';
 import { useNoticeStore } from './core-context';
 
 export interface AsyncAction<Args extends unknown[]> {
@@ -11,7 +10,7 @@ export interface AsyncAction<Args extends unknown[]> {
 
 /** Ignores calls while `action` runs, and shows its failure as a notice. */
 export function useAsyncAction<Args extends unknown[]>(
-  action: (...args: Args) => PromiseLike<Result<unknown, Failure>>
+  action: (...args: Args) => PendingResult<unknown>
 ): AsyncAction<Args> {
   const showFailure = useNoticeStore((state) => state.showFailure);
   const [isRunning, setIsRunning] = useState(false);

@@ -1,8 +1,7 @@
 import { useFocusEffect } from 'expo-router';
-import type { Result } from 'neverthrow';
 import { useCallback, useRef, useState } from 'react';
 
-import type { Failure } from '../errors/failure';
+import type { PendingResult } from '../errors/failure';
 import { type LoadState, toLoadState } from '../errors/load-state';
 
 export interface FocusedQuery<Value> {
@@ -15,7 +14,7 @@ export interface FocusedQuery<Value> {
  * stays visible during a reload.
  */
 export function useFocusedQuery<Value>(
-  query: () => PromiseLike<Result<Value, Failure>>
+  query: () => PendingResult<Value>
 ): FocusedQuery<Value> {
   const [state, setState] = useState<LoadState<Value>>({ status: 'loading' });
   const latestRequestId = useRef(0);

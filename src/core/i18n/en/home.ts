@@ -17,6 +17,8 @@ export const home = {
   pastWalks: 'Past walks',
   walking: { cw: 'Walking clockwise', ccw: 'Walking counter-clockwise' },
   paused: 'Paused',
+  notRecording: 'Check the recording',
+  approximate: 'approx.',
   elapsed: 'Elapsed',
   distance: 'Distance',
   map: 'Map',
@@ -27,5 +29,5 @@ export const home = {
   collectionEmptyMessage:
     'Every stamp you earn on this line is kept here. Reach your next station to collect the first ones.',
   formatCollectedCaption: (firstDate: string, count: number): string =>
-    `${firstDate} ×${count}`,
+    `${firstDate} · ×${count}`,
 };

@@ -17,6 +17,8 @@ export const home: typeof english = {
   pastWalks: 'これまでの記録',
   walking: { cw: '外回りでウォーク中', ccw: '内回りでウォーク中' },
   paused: '一時停止中',
+  notRecording: '記録の状態を確認',
+  approximate: '約',
   elapsed: '経過時間',
   distance: '距離',
   map: '地図',
@@ -25,5 +27,5 @@ export const home: typeof english = {
   openCollection: 'スタンプコレクション',
   collectionEmptyMessage:
     'この路線で集めたスタンプがここに並びます。まずは、となりの駅まで歩いてみましょう。',
-  formatCollectedCaption: (firstDate, count) => `${firstDate} ×${count}`,
+  formatCollectedCaption: (firstDate, count) => `${firstDate}・${count}回`,
 };

@@ -50,8 +50,10 @@ export function LineCard({
       <View style={styles.mark}>
         <RadioMark isSelected={isSelected} />
       </View>
-      <Text variant="bodyLargeStrong">{getName(line)}</Text>
-      <Text variant="labelMedium" color="textSecondary">
+      <Text variant="bodyLargeStrong" isSingleLine>
+        {getName(line)}
+      </Text>
+      <Text variant="labelMedium" color="textSecondary" isSingleLine>
         {getAlternateName(line)}
       </Text>
       <Text variant="bodyMediumStrong" color="accent" style={styles.count}>
@@ -71,7 +73,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.panel,
     borderWidth: borderWidths.thick,
     flex: 1,
-    padding: spacing.medium,
+    paddingHorizontal: spacing.medium - borderWidths.thick,
+    paddingVertical: spacing.medium,
   },
   selectedCard: {
     backgroundColor: colors.selection,

@@ -1,6 +1,8 @@
 import type { LocationObject } from 'expo-location';
 import { defineTask } from 'expo-task-manager';
 
+import type { PendingResult } from '@/core/errors/failure';
+
 import type { LocationFix } from '../../domain/walk-services';
 import { toLocationFix } from './location-fix';
 
@@ -15,7 +17,7 @@ type LocationTaskData = { readonly locations?: LocationObject[] } | null;
  * route, and an event for an undefined task unregisters that task.
  */
 export function defineLocationTask(
-  recordBatch: (fixes: LocationFix[]) => PromiseLike<unknown>
+  recordBatch: (fixes: LocationFix[]) => PendingResult<unknown>
 ): void {
   defineTask<LocationTaskData>(LOCATION_TASK_NAME, async ({ data }) => {
     const locations = data?.locations ?? [];

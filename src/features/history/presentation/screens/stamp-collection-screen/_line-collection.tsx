@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { Text } from '@/core/components/text';
 import { useTranslation } from '@/core/i18n/translation-context';
+import { useCore } from '@/core/react/core-context';
 import { useContentInsets } from '@/core/react/use-content-insets';
 import { spacing } from '@/core/theme/tokens';
 import type { LineId } from '@/features/lines/domain/line';
@@ -22,13 +23,14 @@ export function LineCollection({
   lineId,
   stamps,
 }: LineCollectionProps): ReactNode {
-  const { text, formatDate } = useTranslation();
+  const { text, formatCompactDate } = useTranslation();
+  const timeMs = useCore().clock.getTimeMs();
   const insets = useContentInsets();
   const slots = getLineStations(lineId).map((station): StampSlot => {
     const stamp = stamps.find(({ stationId }) => stationId === station.id);
     if (stamp === undefined) return { station, status: 'missing' };
     const caption = text.home.formatCollectedCaption(
-      formatDate(stamp.firstArrivedAtMs),
+      formatCompactDate(stamp.firstArrivedAtMs, timeMs),
       stamp.walkCount
     );
     return { station, status: 'collected', caption };

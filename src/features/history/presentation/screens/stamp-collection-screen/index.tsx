@@ -7,8 +7,8 @@ import { useTranslation } from '@/core/i18n/translation-context';
 import { useCore } from '@/core/react/core-context';
 import { useFocusedQuery } from '@/core/react/use-focused-query';
 import { ThemeScope } from '@/core/theme/theme-scope';
-import { usePreferenceStore } from '@/features/preferences/presentation/preference-context';
 import type { LineId } from '@/features/lines/domain/line';
+import { usePreferenceStore } from '@/features/preferences/presentation/preference-context';
 
 import { listCollectedStamps } from '../../../data/stamp-collection';
 import { LineCollection } from './_line-collection';

@@ -89,7 +89,7 @@ export const photos = {
     photoCaptureFailed:
       'Couldn’t take the photo. Check that your phone has free storage and try again.',
     photoSaveFailed:
-      'Couldn’t save. Your phone may be out of storage. Your photo and comment are still here, so free some space and try again.',
+      'Couldn’t save. Free some storage and try again. Your photo and comment are still here.',
     photoLibraryDenied:
       'The photo is safe in Ekiwa. To save a copy, allow Ekiwa to add photos in Settings.',
     photoLibrarySaveFailed:

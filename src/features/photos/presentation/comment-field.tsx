@@ -17,9 +17,9 @@ import {
 
 import { getCommentLength, MAX_COMMENT_LENGTH } from '../domain/comment';
 
-const MIN_INPUT_HEIGHT = 78;
+const MIN_INPUT_HEIGHT = 3 * typography.bodyLarge.lineHeight;
 /** The input scrolls beyond this, so that it fits above the keyboard. */
-const MAX_INPUT_HEIGHT = 122;
+const MAX_INPUT_HEIGHT = 5 * typography.bodyLarge.lineHeight;
 
 interface CommentFieldProps {
   readonly value: string;
@@ -101,6 +101,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.transparent,
     borderRadius: radii.button,
     borderWidth: borderWidths.medium,
+    paddingTop: spacing.medium,
   },
   focused: { borderColor: colors.accent },
   invalid: { borderColor: colors.danger },
@@ -113,9 +114,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     // The field's border is the focus indicator.
     outlineStyle: 'solid',
     outlineWidth: 0,
-    paddingBottom: 0,
     paddingHorizontal: spacing.large,
-    paddingTop: spacing.medium,
+    paddingVertical: 0,
     textAlignVertical: 'top',
   },
   footer: {

@@ -44,13 +44,15 @@ export function PhotoHeading({
 
   return (
     <View style={styles.row}>
-      <Icon
-        icon={nearest ? MapPin : MapPinOff}
-        color={nearest ? 'accent' : 'textSecondary'}
-      />
-      <Text role="heading" variant="bodyLargeStrong" style={styles.location}>
-        {describeLocation()}
-      </Text>
+      <View style={styles.location}>
+        <Icon
+          icon={nearest ? MapPin : MapPinOff}
+          color={nearest ? 'accent' : 'textSecondary'}
+        />
+        <Text role="heading" variant="bodyLargeStrong">
+          {describeLocation()}
+        </Text>
+      </View>
       <Text color="textSecondary" isTabular>
         {formatTime(takenAtMs)}
       </Text>
@@ -59,6 +61,17 @@ export function PhotoHeading({
 }
 
 const styles = StyleSheet.create({
-  row: { alignItems: 'center', flexDirection: 'row', gap: spacing.small },
-  location: { flex: 1 },
+  row: {
+    alignItems: 'center',
+    columnGap: spacing.small,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+  },
+  location: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    flexShrink: 1,
+    gap: spacing.small,
+  },
 });

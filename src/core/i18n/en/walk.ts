@@ -13,7 +13,7 @@ export const walk = {
     direction: 'Direction',
     formatToward: (station: string): string => `To ${station}`,
     formatLoopLength: (lengthKm: number): string =>
-      `The full loop is about ${lengthKm} km.`,
+      `The full loop is about ${lengthKm} km. `,
     breakAdvice: 'Keep a gentle pace and stop often for rest and water.',
     phoneAdvice: 'Stand still before you use your phone.',
     formatFarAway: (distance: string, station: string): string =>

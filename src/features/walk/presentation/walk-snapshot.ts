@@ -20,6 +20,10 @@ export interface WalkSnapshot {
   readonly lastPointTimeMs: number | undefined;
 }
 
+export function hasUnshownArrivals(walk: Walk): boolean {
+  return walk.shownArrivalCount < getArrivalCount(walk);
+}
+
 /** The walk in progress, or else the one that started last. */
 export async function findLatestWalk(
   connection: SqlConnection
@@ -56,10 +60,7 @@ export async function readWalkSnapshot(
     base?.lastPointTimeMs
   );
   const trackFields = {
-    track: appendTrackPoints(
-      base?.track ?? EMPTY_TRACK,
-      points.map(({ lat, lon, link }) => ({ lat, lon, connection: link }))
-    ),
+    track: appendTrackPoints(base?.track ?? EMPTY_TRACK, points),
     lastPointTimeMs: points.at(-1)?.timeMs ?? base?.lastPointTimeMs,
   };
 

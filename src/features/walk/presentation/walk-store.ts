@@ -14,6 +14,7 @@ import {
 import type { Recorder } from '../recording/recorder';
 import {
   findLatestWalk,
+  hasUnshownArrivals,
   readWalkSnapshot,
   type WalkSnapshot,
 } from './walk-snapshot';
@@ -60,8 +61,9 @@ export function createWalkStore(
   }
 
   function isHeld(walk: Walk): boolean {
-    const { shownArrivalCount } = applyShownArrivalCount(walk);
-    return isCurrentWalk(walk) || shownArrivalCount < getArrivalCount(walk);
+    return (
+      isCurrentWalk(walk) || hasUnshownArrivals(applyShownArrivalCount(walk))
+    );
   }
 
   function publishSnapshot(snapshot: WalkSnapshot): void {
@@ -75,7 +77,7 @@ export function createWalkStore(
     );
   }
 
-  async function readState(connection: SqlConnection): Promise<void> {
+  async function synchronizeState(connection: SqlConnection): Promise<void> {
     const walk = await findLatestWalk(connection);
     if (walk !== null && isHeld(walk)) {
       const state = store.getState();
@@ -98,7 +100,7 @@ export function createWalkStore(
     refreshWalk: () =>
       (waitingRefresh ??= enqueueTask(async () => {
         waitingRefresh = null;
-        await database.read(readState).orTee(reportFailure);
+        await database.read(synchronizeState).orTee(reportFailure);
       })),
     markArrivalsShown: (walk) => {
       const arrivalCount = getArrivalCount(walk);

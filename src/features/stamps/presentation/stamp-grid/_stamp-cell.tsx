@@ -25,11 +25,12 @@ export function StampCell({
 }: StampCellProps): ReactNode {
   const { text, getName } = useTranslation();
   const { station, status, isAddedByWalker = false } = slot;
+  const name = getName(station);
   const isNext = status === 'next';
   const isMissing = status === 'missing';
   const caption = isNext ? text.stamps.next : slot.caption;
   const label = [
-    text.stamps.formatStampLabel(getName(station)),
+    text.stamps.formatStampLabel(name),
     isMissing ? text.stamps.notCollected : caption,
     isAddedByWalker && text.stamps.addedByWalker,
   ]
@@ -51,9 +52,12 @@ export function StampCell({
         variant={isMissing ? 'labelMedium' : 'labelMediumStrong'}
         color={isMissing ? 'textSecondary' : 'textPrimary'}
         align="center"
+        isSingleLine
+        // Breaks between words, and shrinks a word that is too long.
+        numberOfLines={name.split(' ').length}
         style={styles.name}
       >
-        {getName(station)}
+        {name}
       </Text>
       {caption !== undefined && (
         <View style={styles.caption}>

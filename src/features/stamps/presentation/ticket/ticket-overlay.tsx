@@ -17,7 +17,7 @@ import { spacing } from '@/core/theme/tokens';
 const MAX_ARTWORK_SIZE = 272;
 const MIN_ARTWORK_SIZE = 150;
 /** The height of a ticket's text and of the button beneath it. */
-const RESERVED_HEIGHT = 430;
+const RESERVED_HEIGHT = 385;
 
 /** The largest artwork that leaves the ticket on screen without scrolling. */
 export function useArtworkSize(extraReservedHeight = 0): number {

@@ -55,7 +55,7 @@ export function SafetyNotice({
       <NoticeRow icon={GlassWater}>
         <Text variant="labelMediumStrong">
           {setup.formatLoopLength(getLine(station.lineId).lengthKm)}
-        </Text>{' '}
+        </Text>
         {setup.breakAdvice}
       </NoticeRow>
       <NoticeRow icon={Smartphone}>{setup.phoneAdvice}</NoticeRow>

@@ -88,7 +88,7 @@ const styles = StyleSheet.create({
     alignSelf: 'flex-end',
     flexDirection: 'row',
     gap: spacing.small,
-    marginBottom: spacing.medium,
+    marginBottom: spacing.xxLarge,
     marginRight: spacing.large,
   },
   chip: {

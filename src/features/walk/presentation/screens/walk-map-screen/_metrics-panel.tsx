@@ -1,6 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { FrostedPanel } from '@/core/components/frosted-panel';
 import { IconButton } from '@/core/components/icon-button';
@@ -26,7 +26,13 @@ export function MetricsPanel({ walk }: { readonly walk: Walk }): ReactNode {
         variant="plain"
         onPress={navigateBack}
       />
-      <View style={styles.metrics}>
+      <ScrollView
+        horizontal
+        bounces={false}
+        tabIndex={0}
+        style={styles.scroller}
+        contentContainerStyle={styles.metrics}
+      >
         <ElapsedTime walk={walk} label={map.elapsed} style={styles.metric} />
         <Metric
           label={map.distance}
@@ -38,7 +44,7 @@ export function MetricsPanel({ walk }: { readonly walk: Walk }): ReactNode {
           value={formatCount(walk.steps)}
           style={styles.metric}
         />
-      </View>
+      </ScrollView>
     </FrostedPanel>
   );
 }
@@ -51,14 +57,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingRight: spacing.small,
     paddingVertical: spacing.small,
   },
-  metrics: {
+  // Large text scrolls sideways, since a second row would hide the banner.
+  scroller: {
     borderLeftColor: colors.separator,
     borderLeftWidth: borderWidths.thin,
-    columnGap: spacing.small,
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    paddingLeft: spacing.large,
   },
+  metrics: { flexGrow: 1, gap: spacing.small, paddingLeft: spacing.large },
   metric: { flexGrow: 1 },
 }));

@@ -4,7 +4,7 @@ import Pause from 'lucide-react-native/icons/pause';
 import SatelliteDish from 'lucide-react-native/icons/satellite-dish';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/core/components/text';
 import { useTranslation } from '@/core/i18n/translation-context';
@@ -16,10 +16,9 @@ import type { RecordingHealth } from '../../../domain/recording-health';
 import type { CurrentWalk } from '../../../domain/walk';
 import { IconLabel } from '../../icon-label';
 import { useIsOnline } from '../../walk-context';
+import { useIsWindowShort } from './_use-is-window-short';
 import { useRecordingHealth } from './_use-recording-health';
 
-/** A shorter window gets a smaller sign, which leaves more of the map. */
-const MIN_FULL_SIGN_WINDOW_HEIGHT = 700;
 const MAX_LARGE_NAME_LENGTH = 13;
 
 const HEALTH_ICONS: Record<Exclude<RecordingHealth, 'good'>, LucideIcon> = {
@@ -42,7 +41,7 @@ export function StationSign({
   const { sign, healthLabels } = text.walk;
   const health = useRecordingHealth(walk);
   const isOnline = useIsOnline();
-  const isCompact = useWindowDimensions().height < MIN_FULL_SIGN_WINDOW_HEIGHT;
+  const isCompact = useIsWindowShort();
   const station = getStation(walk.nextStationId);
   const name = getName(station);
   const isNameLarge = !isCompact && name.length <= MAX_LARGE_NAME_LENGTH;

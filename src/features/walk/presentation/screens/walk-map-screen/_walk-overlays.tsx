@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Dialog } from '@/core/components/dialog';
 import { useIsForeground } from '@/core/react/core-context';
 
-import type { WalkSnapshot } from '../../walk-snapshot';
+import { hasUnshownArrivals, type WalkSnapshot } from '../../walk-snapshot';
 import { NewArrivals } from './_new-arrivals';
 import type { DialogProps } from './_use-walk-dialog';
 
@@ -31,12 +31,11 @@ export function WalkOverlays({
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();
   const [phase, setPhase] = useState<OverlayPhase>('idle');
-  const { walk, arrivals } = snapshot;
+
   const overlays = {
-    arrivals:
-      arrivals.length > walk.shownArrivalCount ? (
-        <NewArrivals snapshot={snapshot} />
-      ) : null,
+    arrivals: hasUnshownArrivals(snapshot.walk) ? (
+      <NewArrivals snapshot={snapshot} />
+    ) : null,
     dialog: dialogProps && <Dialog {...dialogProps} />,
     photoChooser,
   };

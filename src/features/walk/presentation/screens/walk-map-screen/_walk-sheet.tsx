@@ -9,6 +9,7 @@ import type { CurrentWalk } from '../../../domain/walk';
 import { RemainingWay } from './_remaining-way';
 import { StationBand } from './_station-band';
 import { StationSign } from './_station-sign';
+import { useIsWindowShort } from './_use-is-window-short';
 import { WalkActions } from './_walk-actions';
 
 interface WalkSheetProps extends Pick<ViewProps, 'onLayout'> {
@@ -23,6 +24,9 @@ export function WalkSheet({
   onLayout,
 }: WalkSheetProps): ReactNode {
   const insets = useContentInsets();
+  // An offer's banner is tall, so the sheet makes room for the map.
+  const isCollapsed = useIsWindowShort() && walk.recording.offer !== null;
+
   return (
     <SheetSurface
       onLayout={onLayout}
@@ -34,8 +38,12 @@ export function WalkSheet({
         contentContainerStyle={styles.guidance}
       >
         <StationSign walk={walk} />
-        <StationBand walk={walk} />
-        <RemainingWay walk={walk} />
+        {!isCollapsed && (
+          <>
+            <StationBand walk={walk} />
+            <RemainingWay walk={walk} />
+          </>
+        )}
       </ScrollView>
       <WalkActions isPaused={walk.state === 'paused'} onFinish={onFinish} />
     </SheetSurface>

@@ -1,10 +1,11 @@
 import { type ReactNode, useCallback, useMemo, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
 
 import { useTranslation } from '@/core/i18n/translation-context';
 import { useContentInsets } from '@/core/react/use-content-insets';
 import { useLayoutSize } from '@/core/react/use-layout-size';
-import { spacing } from '@/core/theme/tokens';
+import { motion, spacing } from '@/core/theme/tokens';
 import { MapView } from '@/features/map/presentation/map-view';
 import { usePhotoPinNavigation } from '@/features/photos/presentation/use-photo-pin-navigation';
 import {
@@ -13,7 +14,7 @@ import {
 } from '@/features/photos/presentation/use-walk-photos';
 
 import { isCurrentWalk } from '../../../domain/walk';
-import type { WalkSnapshot } from '../../walk-snapshot';
+import { hasUnshownArrivals, type WalkSnapshot } from '../../walk-snapshot';
 import { MapControls } from './_map-controls';
 import { MetricsPanel } from './_metrics-panel';
 import { StatusBanner } from './_status-banner';
@@ -22,6 +23,11 @@ import { useWalkDialog } from './_use-walk-dialog';
 import { WalkOverlays } from './_walk-overlays';
 import { WalkSheet } from './_walk-sheet';
 import { useWalkingHint, WalkingHint } from './_walking-hint';
+
+const FADE_TRANSITION = {
+  transitionProperty: 'opacity',
+  transitionDuration: motion.fadeMs,
+} as const;
 
 /** An ended walk keeps only its map, behind the arrivals not yet shown. */
 export function WalkView({
@@ -60,7 +66,13 @@ export function WalkView({
         onPress={reportMapTouch}
       />
       {isCurrentWalk(walk) && (
-        <View style={styles.panels}>
+        <Animated.View
+          style={[
+            styles.panels,
+            FADE_TRANSITION,
+            { opacity: hasUnshownArrivals(walk) ? 0 : 1 },
+          ]}
+        >
           <ScrollView
             bounces={false}
             onLayout={handleTopLayout}
@@ -84,7 +96,7 @@ export function WalkView({
             onFinish={dialog.requestFinish}
             onLayout={handleSheetLayout}
           />
-        </View>
+        </Animated.View>
       )}
       <WalkOverlays
         snapshot={snapshot}

@@ -11,7 +11,7 @@ function createPlatformProject(platform) {
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
       pattern.replace(
         '(?!(',
-        '(?!(lucide-react-native|fast-xml-builder|xml-naming|'
+        '(?!(@gorhom|lucide-react-native|fast-xml-builder|xml-naming|'
       )
     ),
   };

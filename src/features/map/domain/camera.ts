@@ -13,8 +13,8 @@ import {
 /** A single point is shown with at least this much around it. */
 const MIN_FIT_SPAN_M = 320;
 /** Leaves room for the markers, pins and labels of the outermost points. */
-const FIT_MARGIN_PT = 52;
-const MAX_FIT_MARGIN_FRACTION = 0.13;
+const FIT_MARGIN_PT = { width: 60, height: 44 };
+const MAX_FIT_MARGIN_FRACTION = { width: 0.17, height: 0.12 };
 const MIN_VISIBLE_LENGTH_PT = 80;
 const SCALE_STEPS_PER_DOUBLING = 4;
 
@@ -58,9 +58,16 @@ export function getVisibleSize(size: Size, padding: MapPadding): Size {
   };
 }
 
-function getFitScale(lengthPt: number, spanM: number): number {
-  const marginPt = Math.min(FIT_MARGIN_PT, lengthPt * MAX_FIT_MARGIN_FRACTION);
-  return (lengthPt - 2 * marginPt) / Math.max(spanM, MIN_FIT_SPAN_M);
+function getFitScale(visibleSize: Size, spanM: Size): number {
+  const getAxisScale = (axis: keyof Size): number => {
+    const lengthPt = visibleSize[axis];
+    const marginPt = Math.min(
+      FIT_MARGIN_PT[axis],
+      lengthPt * MAX_FIT_MARGIN_FRACTION[axis]
+    );
+    return (lengthPt - 2 * marginPt) / Math.max(spanM[axis], MIN_FIT_SPAN_M);
+  };
+  return Math.min(getAxisScale('width'), getAxisScale('height'));
 }
 
 /** Centres `points` in `visibleSize`. Fits the whole line when there are none. */
@@ -81,11 +88,16 @@ export function fitCamera({
   return {
     x: (left + right) / 2,
     y: (top + bottom) / 2,
-    scale: Math.min(
-      getFitScale(visibleSize.width, right - left),
-      getFitScale(visibleSize.height, bottom - top)
-    ),
+    scale: getFitScale(visibleSize, {
+      width: right - left,
+      height: bottom - top,
+    }),
   };
+}
+
+/** Moves the centre down the screen by `distancePt`. */
+export function shiftCamera(camera: Camera, distancePt: number): Camera {
+  return { ...camera, y: camera.y + distancePt / camera.scale };
 }
 
 /** Rounds down to a step, so that a slight zoom changes no layout. */

@@ -5,7 +5,12 @@ import type { Station } from '@/features/lines/domain/line';
 import { type Bounds, createSquareBounds, hasOverlap } from './bounds';
 import { scalePoint } from './camera';
 import type { MapPhoto } from './map-scene';
-import { getSideBounds, type Side, sortSidesByDirection } from './marker-side';
+import {
+  getSideBounds,
+  type Side,
+  SIDE_VECTORS,
+  sortSidesByDirection,
+} from './marker-side';
 import type { StationMarker } from './station-markers';
 
 export const PIN_TARGET_PT = 44;
@@ -52,7 +57,10 @@ function createPlacement(point: PlanarPoint, side: Side): Placement {
   };
 }
 
-/** Prefers the inside of the loop, since labels prefer the outside. */
+/**
+ * Prefers the inside of the loop, since labels prefer the outside. A pin above
+ * or below the loop would not fit in the camera's margin.
+ */
 function findFreePlacement({
   point,
   outwardNormal,
@@ -63,6 +71,7 @@ function findFreePlacement({
   readonly obstacles: readonly Bounds[];
 }): Placement | undefined {
   return sortSidesByDirection(scalePoint(outwardNormal, -1))
+    .filter((side) => SIDE_VECTORS[side].y * outwardNormal.y <= 0)
     .map((side) => createPlacement(point, side))
     .find(
       ({ bounds }) => !obstacles.some((other) => hasOverlap(other, bounds))

@@ -9,10 +9,21 @@ import {
   hasOverlap,
   type Size,
 } from './bounds';
-import { getSideBounds, type Side, sortSidesByDirection } from './marker-side';
-import type { StationMarker, StationStatus } from './station-markers';
+import {
+  getSideBounds,
+  type Side,
+  SIDE_VECTORS,
+  sortSidesByDirection,
+} from './marker-side';
+import type {
+  DetailLevel,
+  StationMarker,
+  StationStatus,
+} from './station-markers';
 
-const LABEL_GAP_PT = 4;
+const LABEL_GAP_PT = 2;
+/** Clears a pin or the walker at the station. */
+const FAR_OFFSET_PT = 26;
 const LABEL_SPACING_PT = 3;
 /** Labels are wide, so they pack better beside a station than above it. */
 const HORIZONTAL_WEIGHT = 2;
@@ -34,6 +45,7 @@ export interface StationLabel {
 /** Every length and position is in points from the line's origin. */
 interface LabelLayoutInput {
   readonly markers: readonly StationMarker[];
+  readonly detailLevel: DetailLevel;
   readonly measureLabel: (station: Station) => Size;
   readonly obstacles: readonly Bounds[];
   readonly visibleBounds: Bounds;
@@ -61,22 +73,37 @@ function compareByPriority(
   );
 }
 
+/** True above or below a station where the line runs north to south. */
+function isAcrossLine({ normal }: StationMarker, side: Side): boolean {
+  return SIDE_VECTORS[side].y !== 0 && Math.abs(normal.x) > Math.abs(normal.y);
+}
+
 function createCandidates(
   marker: StationMarker,
-  { measureLabel, visibleBounds, walkerPoint }: LabelLayoutInput
+  { detailLevel, measureLabel, visibleBounds, walkerPoint }: LabelLayoutInput
 ): StationLabel[] {
-  const { station, point, diameter } = marker;
+  const { station, status, point, diameter } = marker;
   const size = measureLabel(station);
-  const offset = diameter / 2 + LABEL_GAP_PT;
+  const hasRoom = status === 'next' || detailLevel === 'street';
+  const sides = sortSidesByDirection(
+    getLabelDirection(marker, walkerPoint)
+  ).filter((side) => hasRoom || !isAcrossLine(marker, side));
+  const offsets = [
+    diameter / 2 + LABEL_GAP_PT,
+    ...(hasRoom ? [FAR_OFFSET_PT] : []),
+  ];
   const isMarkerVisible = containsBounds(
     visibleBounds,
     createSquareBounds(point, diameter)
   );
-  return sortSidesByDirection(getLabelDirection(marker, walkerPoint))
-    .map((side) => {
-      const bounds = getSideBounds({ point, side, size, offset });
-      return { marker, side, size, offset, bounds };
-    })
+
+  return offsets
+    .flatMap((offset) =>
+      sides.map((side) => {
+        const bounds = getSideBounds({ point, side, size, offset });
+        return { marker, side, size, offset, bounds };
+      })
+    )
     .filter(
       ({ bounds }) => !isMarkerVisible || containsBounds(visibleBounds, bounds)
     );

@@ -6,6 +6,8 @@ import { useTranslation } from '@/core/i18n/translation-context';
 import { createThemedStyles } from '@/core/theme/create-themed-styles';
 import { radii, spacing } from '@/core/theme/tokens';
 
+export const ATTRIBUTION_HEIGHT_PT = 22;
+
 interface MapAttributionProps {
   readonly bottom: number;
   /** Shown above the attribution. */

@@ -22,7 +22,8 @@ type StrokeName =
 
 export type Strokes = Record<StrokeName, Stroke>;
 
-export const ARRIVAL_FILL_OPACITY = 0.2;
+const ARRIVAL_FILL_OPACITY = 0.2;
+const QUIET_STROKE_OPACITY = 0.6;
 export const ROUTE_DASH_PATTERN_PT: DashPattern = [7, 9];
 
 const WIDTH_FACTORS: Record<DetailLevel, number> = {
@@ -30,6 +31,19 @@ const WIDTH_FACTORS: Record<DetailLevel, number> = {
   district: 0.8,
   loop: 0.6,
 };
+
+function applyOpacity(hexColor: string, opacity: number): string {
+  return (
+    hexColor +
+    Math.round(opacity * 255)
+      .toString(16)
+      .padStart(2, '0')
+  );
+}
+
+export function getArrivalFillColor({ colors }: Theme): string {
+  return applyOpacity(colors.line, ARRIVAL_FILL_OPACITY);
+}
 
 /** The strokes that both maps draw. */
 export function createStrokes(
@@ -45,8 +59,8 @@ export function createStrokes(
 
   return {
     railway: createStroke(
-      isDark ? colors.progressTrack : colors.controlBorder,
-      5.5
+      applyOpacity(colors.controlBorder, QUIET_STROKE_OPACITY),
+      6
     ),
     railwayDashes: {
       ...createStroke(casingColor, 3.4),
@@ -61,6 +75,9 @@ export function createStrokes(
       ...createStroke(colors.textPrimary, 3.5),
       dashPatternPt: ROUTE_DASH_PATTERN_PT,
     },
-    arrivalCircle: { color: colors.accent, widthPt: 1 },
+    arrivalCircle: {
+      color: applyOpacity(colors.accent, QUIET_STROKE_OPACITY),
+      widthPt: 1,
+    },
   };
 }

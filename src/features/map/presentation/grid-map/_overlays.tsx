@@ -14,15 +14,14 @@ import { getDashPatternM } from '../../domain/dash-pattern';
 import type { MapScene } from '../../domain/map-scene';
 import { getDetailLevel } from '../../domain/station-markers';
 import {
-  ARRIVAL_FILL_OPACITY,
   createStrokes,
+  getArrivalFillColor,
   ROUTE_DASH_PATTERN_PT,
   type Stroke,
 } from '../strokes';
 import { PolylinePath } from './_polyline-path';
 
 const INTERIOR_OPACITY = 0.07;
-const RAILWAY_OPACITY = 0.6;
 
 interface OverlaysProps {
   readonly scene: MapScene;
@@ -61,19 +60,13 @@ export function Overlays({ scene, scale }: OverlaysProps): ReactNode {
       <G fill={theme.colors.line} fillOpacity={INTERIOR_OPACITY}>
         {railwayPath}
       </G>
-      <G
-        {...getStrokeProps(strokes.railway)}
-        strokeOpacity={theme.isDark ? 1 : RAILWAY_OPACITY}
-      >
-        {railwayPath}
-      </G>
+      <G {...getStrokeProps(strokes.railway)}>{railwayPath}</G>
       <G {...getStrokeProps(strokes.railwayDashes)} strokeLinecap="butt">
         {railwayPath}
       </G>
       <G
         {...getStrokeProps(strokes.arrivalCircle)}
-        fill={theme.colors.line}
-        fillOpacity={ARRIVAL_FILL_OPACITY}
+        fill={getArrivalFillColor(theme)}
       >
         {arrivalPoints.map((point, index) => {
           const { x, y } = projectCoordinates(point, getLineOrigin(lineId));

@@ -9,6 +9,7 @@ import { borderWidths, spacing } from '@/core/theme/tokens';
 
 import { getGridSpacingM } from '../../domain/grid-spacing';
 
+export const SCALE_BAR_HEIGHT_PT = 16;
 const TICK_HEIGHT_PT = 5;
 
 export function ScaleBar({ scale }: { readonly scale: number }): ReactNode {

@@ -8,13 +8,14 @@ import {
   getLineOrigin,
   getVisibleSize,
   NO_PADDING,
+  shiftCamera,
 } from '../../domain/camera';
-import { MapAttribution } from '../map-attribution';
+import { ATTRIBUTION_HEIGHT_PT, MapAttribution } from '../map-attribution';
 import type { MapProps } from '../map-contract';
 import { MapMarkers } from '../markers';
 import { Drawing } from './_drawing';
 import { GridMarker } from './_grid-marker';
-import { ScaleBar } from './_scale-bar';
+import { SCALE_BAR_HEIGHT_PT, ScaleBar } from './_scale-bar';
 import { ProjectionContext } from './animated-camera';
 import { useGridCamera } from './use-grid-camera';
 import { useMapGestures } from './use-map-gestures';
@@ -32,16 +33,18 @@ export function Viewport({
 }: MapProps & Size): ReactNode {
   const { lineId } = scene;
   const size = useMemo(() => ({ width, height }), [width, height]);
+  const coveredBottom =
+    bottom + ATTRIBUTION_HEIGHT_PT + (isInteractive ? SCALE_BAR_HEIGHT_PT : 0);
   const visibleSize = useMemo(
-    () => getVisibleSize(size, { top, bottom }),
-    [size, top, bottom]
+    () => getVisibleSize(size, { top, bottom: coveredBottom }),
+    [size, top, coveredBottom]
   );
   // From the centre of the view down to the centre of its visible area.
-  const visibleOffsetPt = (top - bottom) / 2;
+  const visibleOffsetPt = (top - coveredBottom) / 2;
 
   const target = useMemo(() => {
     const fitted = fitCamera({ lineId, points: focusPoints, visibleSize });
-    return { ...fitted, y: fitted.y - visibleOffsetPt / fitted.scale };
+    return shiftCamera(fitted, -visibleOffsetPt);
   }, [lineId, focusPoints, visibleSize, visibleOffsetPt]);
 
   const { camera, drawnCamera, settleZoom } = useGridCamera(
@@ -73,17 +76,14 @@ export function Viewport({
           <MapMarkers
             Marker={GridMarker}
             scene={scene}
-            camera={{
-              ...drawnCamera,
-              y: drawnCamera.y + visibleOffsetPt / drawnCamera.scale,
-            }}
+            camera={shiftCamera(drawnCamera, visibleOffsetPt)}
             visibleSize={visibleSize}
             onPhotoPinPress={onPhotoPinPress}
           />
         </View>
       </GestureDetector>
       <MapAttribution bottom={bottom}>
-        <ScaleBar scale={drawnCamera.scale} />
+        {isInteractive && <ScaleBar scale={drawnCamera.scale} />}
       </MapAttribution>
     </ProjectionContext>
   );

@@ -29,6 +29,9 @@ const TAIL_SIZE_PT = 11;
 const CARD_SIZE_PT = THUMBNAIL_SIZE_PT + 2 * BADGE_OVERHANG_PT;
 const CARD_OFFSET_PT = PIN_OFFSET_PT - (CARD_SIZE_PT - PIN_TARGET_PT) / 2;
 
+/** Tighter than a panel's, since Google Maps clips a marker to its frame. */
+const SHADOW_GEOMETRY = '0 1px 3px';
+
 interface PhotoMarkerProps {
   readonly Marker: MarkerComponent;
   readonly pin: PhotoPin;
@@ -104,7 +107,7 @@ export const PhotoMarker = memo(function PhotoMarker({
   );
 });
 
-const useStyles = createThemedStyles(({ colors, shadows }) => ({
+const useStyles = createThemedStyles(({ colors }) => ({
   frame: { flex: 1, justifyContent: 'flex-end' },
   card: {
     width: CARD_SIZE_PT,
@@ -118,7 +121,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     height: TAIL_SIZE_PT,
     borderRadius: borderWidths.thick,
     backgroundColor: colors.white,
-    boxShadow: shadows.panel,
+    boxShadow: `${SHADOW_GEOMETRY} ${colors.scrim}`,
   },
   thumbnail: {
     width: THUMBNAIL_SIZE_PT,
@@ -130,7 +133,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     borderWidth: borderWidths.thick,
     borderColor: colors.white,
     backgroundColor: colors.separator,
-    boxShadow: shadows.panel,
+    boxShadow: `${SHADOW_GEOMETRY} ${colors.scrim}`,
   },
   image: { width: '100%', height: '100%' },
   badge: {

@@ -25,6 +25,12 @@ import {
 /** Keeps a name whole when it is wider than its estimate. */
 const WIDTH_MARGIN_PT = 20;
 
+const TEXT_COLORS = {
+  next: 'surface',
+  stamped: 'textPrimary',
+  unvisited: 'textSecondary',
+} as const;
+
 interface StationNameProps extends Size {
   readonly Marker: MarkerComponent;
   readonly station: Station;
@@ -53,7 +59,7 @@ export const StationName = memo(function StationName({
       {...getSideFrame({ side, size, offset })}
       coordinates={station}
       zIndex={MARKER_Z_INDEXES.label}
-      appearanceKey={`${name} ${status} ${detailLevel} ${side} ${height}`}
+      appearanceKey={`${name} ${status} ${detailLevel} ${side} ${offset} ${height}`}
     >
       <View
         style={[styles.frame, { flexDirection: SIDE_FLEX_DIRECTIONS[side] }]}
@@ -61,10 +67,10 @@ export const StationName = memo(function StationName({
         <View style={{ flexBasis: offset }} />
         <Text
           variant={LABEL_VARIANTS[detailLevel]}
-          color={status === 'unvisited' ? 'textSecondary' : 'textPrimary'}
+          color={TEXT_COLORS[status]}
           maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
           numberOfLines={1}
-          style={styles.name}
+          style={[styles.name, status === 'next' && styles.nextName]}
         >
           {name}
         </Text>
@@ -80,4 +86,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.small,
     paddingHorizontal: LABEL_PADDING_PT,
   },
+  nextName: { backgroundColor: colors.textPrimary },
 }));

@@ -1,4 +1,4 @@
-import { spacing, typography } from '@/core/theme/tokens';
+import { typography } from '@/core/theme/tokens';
 
 import type { Size } from '../../domain/bounds';
 import type { DetailLevel } from '../../domain/station-markers';
@@ -9,7 +9,7 @@ export const LABEL_VARIANTS = {
   loop: 'attribution',
 } as const satisfies Record<DetailLevel, keyof typeof typography>;
 
-export const LABEL_PADDING_PT = spacing.xSmall;
+export const LABEL_PADDING_PT = 6;
 /** Larger labels would cover the map. Each screen also names its stations. */
 export const MAX_LABEL_FONT_SCALE = 1.3;
 

@@ -6,7 +6,7 @@ import type { PlanarPoint } from '@/core/geo/projection';
 import type { Size } from '../../domain/bounds';
 import { type Side, SIDE_VECTORS } from '../../domain/marker-side';
 
-export const MARKER_Z_INDEXES = { label: 1, station: 2, pin: 3, walker: 4 };
+export const MARKER_Z_INDEXES = { label: 1, pin: 2, station: 3, walker: 4 };
 export const CENTER_ANCHOR: PlanarPoint = { x: 0.5, y: 0.5 };
 
 /** Holds a view of constant size at a position. Each map implements it. */

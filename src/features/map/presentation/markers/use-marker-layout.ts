@@ -5,6 +5,7 @@ import { projectCoordinates } from '@/core/geo/projection';
 import { useTranslation } from '@/core/i18n/translation-context';
 
 import {
+  type Bounds,
   createSquareBounds,
   expandBounds,
   hasOverlap,
@@ -35,6 +36,8 @@ import { estimateLabelSize } from './label-metrics';
 /** Pins this far outside the visible area are mounted, ready for a pan. */
 const PIN_OVERSCAN_PT = 240;
 
+const CREDITS_SIZE_PT = { width: 190, height: 48 };
+
 export interface MarkerLayoutInput {
   readonly scene: MapScene;
   /** Centred on the visible area. */
@@ -49,27 +52,48 @@ interface MarkerLayout {
   readonly pins: readonly PhotoPin[];
 }
 
-export function useMarkerLayout({
-  scene,
-  camera,
-  visibleSize,
-}: MarkerLayoutInput): MarkerLayout {
-  const { lineId, stampedStationIds, nextStationId, photos, walker } = scene;
-  const { getName } = useTranslation();
-  const { fontScale } = useWindowDimensions();
-  const origin = getLineOrigin(lineId);
-  const scale = quantizeScale(camera.scale);
-  const detailLevel = getDetailLevel(scale);
+/** The attribution, with the scale bar or logo, lies below the visible area. */
+function getCreditsBounds({ left, bottom }: Bounds): Bounds {
+  const { width, height } = CREDITS_SIZE_PT;
+  return { left, top: bottom, right: left + width, bottom: bottom + height };
+}
 
+/** Neither depends on the camera's position, so a pan or a fix reuses both. */
+function useStationsAndPins(
+  { lineId, stampedStationIds, nextStationId, photos }: MapScene,
+  scale: number
+): { readonly stations: StationMarker[]; readonly allPins: PhotoPin[] } {
   const stations = useMemo(
     () =>
       createStationMarkers({ lineId, stampedStationIds, nextStationId }, scale),
     [lineId, stampedStationIds, nextStationId, scale]
   );
   const allPins = useMemo(
-    () => groupPhotoPins({ photos, markers: stations, origin, scale }),
-    [photos, stations, origin, scale]
+    () =>
+      groupPhotoPins({
+        photos,
+        markers: stations,
+        origin: getLineOrigin(lineId),
+        scale,
+      }),
+    [photos, stations, lineId, scale]
   );
+  return { stations, allPins };
+}
+
+export function useMarkerLayout({
+  scene,
+  camera,
+  visibleSize,
+}: MarkerLayoutInput): MarkerLayout {
+  const { lineId, walker } = scene;
+  const { getName } = useTranslation();
+  const { fontScale } = useWindowDimensions();
+  const origin = getLineOrigin(lineId);
+  const scale = quantizeScale(camera.scale);
+  const detailLevel = getDetailLevel(scale);
+
+  const { stations, allPins } = useStationsAndPins(scene, scale);
 
   // The layout is at the quantized scale, so the visible area shrinks with it.
   const visibleBounds = getCameraBounds(
@@ -88,9 +112,11 @@ export function useMarkerLayout({
     walker && scalePoint(projectCoordinates(walker, origin), scale);
   const labels = placeStationLabels({
     markers: stations,
+    detailLevel,
     measureLabel: (station) =>
       estimateLabelSize({ name: getName(station), detailLevel, fontScale }),
     obstacles: [
+      getCreditsBounds(visibleBounds),
       ...pins.map(({ bounds }) => bounds),
       ...(walkerPoint
         ? [createSquareBounds(walkerPoint, WALKER_DIAMETER_PT)]

@@ -1,0 +1,7 @@
+import type { LatLng } from 'react-native-maps';
+
+import type { Coordinates } from '@/core/geo/coordinates';
+
+export function convertToLatLng({ lat, lon }: Coordinates): LatLng {
+  return { latitude: lat, longitude: lon };
+}

@@ -13,13 +13,19 @@ const FONT_ASSETS_BY_WEIGHT = {
   700: Inter_700Bold,
 };
 
-/** Registers the font family that the phone builds embed. */
+/**
+ * Registers the font family that the phone builds embed. It uses CSS rules,
+ * because the share image is laid out in a clone of the document.
+ */
 export async function loadFonts(): Promise<void> {
+  const style = document.head.appendChild(document.createElement('style'));
   await Promise.all(
-    Object.entries(FONT_ASSETS_BY_WEIGHT).map(async ([weight, asset]) => {
+    Object.entries(FONT_ASSETS_BY_WEIGHT).map(([weight, asset]) => {
       const source = `url("${Asset.fromModule(asset).uri}")`;
-      const fontFace = new FontFace(FONT_FAMILY, source, { weight });
-      document.fonts.add(await fontFace.load());
+      style.append(
+        `@font-face { font-family: ${FONT_FAMILY}; font-weight: ${weight}; src: ${source} }`
+      );
+      return document.fonts.load(`${weight} 1em ${FONT_FAMILY}`);
     })
   );
 }

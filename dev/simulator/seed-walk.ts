@@ -26,12 +26,14 @@ function createPastTarget(
   timeMs: number
 ): RecordingTarget {
   const device = createFakeDevice({ timeMs });
+  const pastServices = {
+    ...services,
+    ...createFakeCoreServices(device),
+    ...createFakeWalkServices(device),
+  };
   const { recorder } = createWalkDependencies(
-    { ...dependencies.core, ...createFakeCoreServices(device) },
-    {
-      keyValueStorage: services.keyValueStorage,
-      ...createFakeWalkServices(device),
-    }
+    { ...dependencies.core, ...pastServices },
+    pastServices
   );
   return { device, recorder };
 }

@@ -55,7 +55,7 @@ export function PermissionsTab({ simulator }: SimulatorProps): ReactNode {
           onChange={(status) => simulator.setPermission(kind, status)}
         />
       ))}
-      <ChoiceField
+      <ChoiceField<PermissionStatus>
         label="Answer when the app asks"
         options={ANSWER_OPTIONS}
         value={promptAnswer}

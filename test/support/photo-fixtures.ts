@@ -9,6 +9,11 @@ import { unwrapResult } from '../../dev/tracks/unwrap-result';
 import type { TestEnvironment } from './test-environment';
 
 export const SONG = { title: 'Morning Local', artist: 'Aoi Terrace' };
+export const TOKYO_PLAN = {
+  lineId: 'yamanote',
+  startStationId: 'tokyo',
+  direction: 'cw',
+} as const;
 export const TOKYO_POSITION = { lat: 35.6812, lon: 139.7671 };
 
 /** Writes a temporary file, as the camera does. */
@@ -21,11 +26,7 @@ export function createCapturedImage({ rootDirectory }: TestEnvironment) {
 /** Resolves to the ID of a new clockwise walk from Tokyo. */
 export async function beginTokyoWalk({ dependencies }: TestEnvironment) {
   const walk = await unwrapResult(
-    dependencies.walk.recorder.beginWalk({
-      lineId: 'yamanote',
-      startStationId: 'tokyo',
-      direction: 'cw',
-    })
+    dependencies.walk.recorder.beginWalk(TOKYO_PLAN)
   );
   return walk.id;
 }

@@ -2,6 +2,7 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 import { type ReactNode, useState } from 'react';
 
 import { useTranslation } from '@/core/i18n/translation-context';
+import { useNoticeStore } from '@/core/react/core-context';
 import { useAsyncAction } from '@/core/react/use-async-action';
 import type { LineId } from '@/features/lines/domain/line';
 import { isCommentTooLong } from '@/features/photos/domain/comment';
@@ -28,10 +29,13 @@ export function CommentEditor({
 }: CommentEditorProps): ReactNode {
   const { text } = useTranslation();
   const { editComment } = usePhotoDependencies();
+  const dismissNotice = useNoticeStore((state) => state.dismissNotice);
   const [comment, setComment] = useState(photo.comment);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const save = useAsyncAction(() =>
     editComment(photo.id, comment).map(() => {
+      // An earlier attempt may have left its failure on screen.
+      dismissNotice();
       onChange();
       onClose();
     })

@@ -1,5 +1,5 @@
 import Music from 'lucide-react-native/icons/music';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { ListRow } from '@/core/components/list-row';
@@ -33,6 +33,7 @@ export function PhotoDetails({
 }: PhotoDetailsProps): ReactNode {
   const { formatLongDate } = useTranslation();
   const { bottom } = useContentInsets();
+  const [isFileMissing, setIsFileMissing] = useState(false);
 
   return (
     <Screen>
@@ -44,7 +45,11 @@ export function PhotoDetails({
       <ScrollView
         contentContainerStyle={[styles.content, { paddingBottom: bottom }]}
       >
-        <PhotoPreview photo={photo} />
+        <PhotoPreview
+          photo={photo}
+          isFileMissing={isFileMissing}
+          onError={() => setIsFileMissing(true)}
+        />
         <PhotoHeading photo={photo} lineId={walk.lineId} />
         <CommentCard comment={photo.comment} onEdit={onEditComment} />
         {photo.song && (
@@ -55,7 +60,7 @@ export function PhotoDetails({
           />
         )}
         <MiniMap photo={photo} walk={walk} />
-        <LibraryButton photo={photo} onSaved={onChange} />
+        {!isFileMissing && <LibraryButton photo={photo} onSaved={onChange} />}
       </ScrollView>
     </Screen>
   );

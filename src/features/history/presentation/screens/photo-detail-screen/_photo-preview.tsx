@@ -15,11 +15,20 @@ import { PhotoViewer } from './_photo-viewer';
 /** Of the window. It leaves the comment visible below a portrait photo. */
 const MAX_HEIGHT_FRACTION = 0.56;
 
-export function PhotoPreview({ photo }: { readonly photo: Photo }): ReactNode {
+interface PhotoPreviewProps {
+  readonly photo: Photo;
+  readonly isFileMissing: boolean;
+  readonly onError: () => void;
+}
+
+export function PhotoPreview({
+  photo,
+  isFileMissing,
+  onError,
+}: PhotoPreviewProps): ReactNode {
   const { detail } = useTranslation().text.photos;
   const windowSize = useWindowDimensions();
   const [isViewerOpen, setIsViewerOpen] = useState(false);
-  const [isFileMissing, setIsFileMissing] = useState(false);
   const height = Math.min(
     ((windowSize.width - 2 * spacing.xLarge) * photo.height) / photo.width,
     windowSize.height * MAX_HEIGHT_FRACTION
@@ -36,7 +45,7 @@ export function PhotoPreview({ photo }: { readonly photo: Photo }): ReactNode {
         <PhotoImage
           filePath={photo.filePath}
           contentFit="cover"
-          onError={() => setIsFileMissing(true)}
+          onError={onError}
         />
         {!isFileMissing && (
           <FrostedPanel radius={radii.full} style={styles.badge}>

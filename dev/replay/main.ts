@@ -4,6 +4,7 @@ import { join } from 'node:path';
 
 import type { LocationFix } from '@/features/walk/domain/walk-services';
 
+import { writeReplayGpx } from './replay-gpx';
 import { parseReplayArguments } from './replay-options';
 import { createReplayReport } from './replay-report';
 import { replayTrack } from './replay-track';
@@ -25,10 +26,14 @@ async function replayFiles(args: string[]): Promise<void> {
   const options = parseReplayArguments(args);
   const rootDirectory = mkdtempSync(join(tmpdir(), 'ekiwa-replay-'));
   try {
-    for (const filePath of options.filePaths) {
+    for (const [index, filePath] of options.filePaths.entries()) {
       const fixes = readTrackFile(filePath);
       const replay = await replayTrack(fixes, options, rootDirectory);
       console.log(JSON.stringify(await createReplayReport(replay)));
+      const isLastFile = index === options.filePaths.length - 1;
+      if (isLastFile && options.gpxPath !== undefined) {
+        await writeReplayGpx(replay, options.gpxPath);
+      }
     }
   } finally {
     rmSync(rootDirectory, { recursive: true, force: true });

@@ -15,6 +15,8 @@ export interface ReplayOptions {
 
 export interface ReplayArguments extends ReplayOptions {
   readonly filePaths: readonly string[];
+  /** Receives the GPX export of the last walk. */
+  readonly gpxPath?: string;
 }
 
 function createCountSchema(option: string): v.GenericSchema<string, number> {
@@ -32,6 +34,7 @@ const valuesSchema = v.object(
     direction: v.picklist(DIRECTIONS, '--direction must be cw or ccw'),
     'batch-size': v.optional(createCountSchema('--batch-size'), '2'),
     'restart-interval': v.optional(createCountSchema('--restart-interval')),
+    gpx: v.optional(v.pipe(v.string(), v.nonEmpty('--gpx must be a path'))),
   },
   '--line, --start and --direction are required'
 );
@@ -47,6 +50,7 @@ export function parseReplayArguments(args: string[]): ReplayArguments {
       direction: { type: 'string' },
       'batch-size': { type: 'string' },
       'restart-interval': { type: 'string' },
+      gpx: { type: 'string' },
     },
   });
   const options = v.parse(valuesSchema, values);
@@ -61,5 +65,6 @@ export function parseReplayArguments(args: string[]): ReplayArguments {
     plan: { lineId, startStationId, direction },
     batchSize: options['batch-size'],
     restartInterval: options['restart-interval'],
+    gpxPath: options.gpx,
   };
 }

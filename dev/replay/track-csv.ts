@@ -1,4 +1,4 @@
-import { parse } from 'csv-parse/sync';
+import { CsvError, parse } from 'csv-parse/sync';
 import * as v from 'valibot';
 
 import type { LocationFix } from '@/features/walk/domain/walk-services';
@@ -32,6 +32,21 @@ const rowSchema = v.pipe(
   ])
 );
 
+function splitRows(text: string): string[][] {
+  try {
+    return parse(text, {
+      bom: true,
+      trim: true,
+      relax_column_count: true,
+      record_delimiter: ['\r\n', '\n'],
+    });
+  } catch (cause) {
+    if (!(cause instanceof CsvError)) throw cause;
+    const rowNumber = Number(cause.records) + 1;
+    throw new Error(`row ${rowNumber}: ${cause.message}`, { cause });
+  }
+}
+
 function parseRow(fields: string[], rowNumber: number): LocationFix {
   const result = v.safeParse(rowSchema, fields);
   if (!result.success) {
@@ -43,13 +58,7 @@ function parseRow(fields: string[], rowNumber: number): LocationFix {
 
 /** Throws on a malformed file. Row numbers count the header as row 1. */
 export function parseTrackCsv(text: string): LocationFix[] {
-  const [header, ...rows] = parse(text, {
-    bom: true,
-    trim: true,
-    relax_column_count: true,
-    relax_quotes: true,
-    record_delimiter: ['\r\n', '\n'],
-  });
+  const [header, ...rows] = splitRows(text);
   if (header?.join() !== HEADER) {
     throw new Error(`row 1: expected the header "${HEADER}"`);
   }

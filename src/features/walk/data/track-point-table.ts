@@ -7,7 +7,7 @@ import { insertRows } from './insert-rows';
 export function listTrackPoints(
   connection: SqlConnection,
   walkId: string,
-  afterMs: number = Number.MIN_SAFE_INTEGER
+  afterMs = Number.MIN_SAFE_INTEGER
 ): Promise<TrackPoint[]> {
   return connection.getAllAsync<TrackPoint>(
     `SELECT time_ms AS timeMs, lat, lon, accuracy_m AS accuracyM,

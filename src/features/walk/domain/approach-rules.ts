@@ -9,6 +9,8 @@ import type { LocationFix } from './walk-services';
 /** Keeps noise at the edge of the nearby radius from counting as leaving. */
 const MIN_RETREAT_M = 50;
 
+export type TimedPosition = Pick<LocationFix, 'lat' | 'lon' | 'timeMs'>;
+
 /** Offers "I was here" when the walker nears the next station and leaves. */
 export function trackApproach(walk: CurrentWalk, fix: LocationFix): WalkStep {
   const { closestApproach, isNearNextStation } = walk.recording;
@@ -43,8 +45,8 @@ export function trackApproach(walk: CurrentWalk, fix: LocationFix): WalkStep {
 /** Assumes an approach when a gap was long enough to walk via the next station. */
 export function inferApproachInGap(
   walk: CurrentWalk,
-  from: LocationFix,
-  to: LocationFix
+  from: TimedPosition,
+  to: TimedPosition
 ): CurrentWalk {
   if (walk.recording.closestApproach !== null) return walk;
 

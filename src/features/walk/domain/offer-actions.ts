@@ -1,3 +1,4 @@
+import { getStation } from '@/features/lines/domain/line-catalog';
 import { reverseDirection } from '@/features/lines/domain/station-order';
 
 import { addArrival } from './arrival';
@@ -7,9 +8,8 @@ import { evaluateStations, isArrivalExpected } from './station-rules';
 import { type CurrentWalk, type TrackPoint, updateRecording } from './walk';
 import { collectSteps, type WalkChange, type WalkStep } from './walk-change';
 
-/** The actions that record an arrival for a past visit. */
 export type OfferAction =
-  'claimMissedStamp' | 'skip' | 'switchDirection' | 'closeLoop';
+  'claimMissedStamp' | 'skip' | 'switchDirection' | 'closeLoop' | 'goBack';
 
 export interface OfferAcceptance {
   readonly action: OfferAction;
@@ -18,33 +18,49 @@ export interface OfferAcceptance {
   readonly points: readonly TrackPoint[];
 }
 
-/** Null when `offer` does not have `action`. */
+/** The visit that `action` continues from. Null when `offer` lacks `action`. */
 export function findOfferedVisit(
   offer: Offer | null,
   action: OfferAction
 ): StationVisit | null {
   if (action === 'claimMissedStamp') return getMissedVisit(offer);
-  return offer?.kind === action ? offer.visit : null;
+  const offerKind = action === 'goBack' ? 'closeLoop' : action;
+  return offer?.kind === offerKind ? offer.visit : null;
 }
 
-/** Records the arrival, then evaluates the later points again. */
+export function dismissOffer(walk: CurrentWalk): CurrentWalk {
+  return updateRecording(walk, { offer: null });
+}
+
+/** Applies the action at the time of its visit, then replays the later points. */
 export function acceptOffer(
   walk: CurrentWalk,
   acceptance: OfferAcceptance
 ): WalkChange {
-  const { points } = acceptance;
-  const change = collectSteps(
+  if (acceptance.action === 'goBack') return goBackForStamp(walk, acceptance);
+  return evaluatePoints(
     recordVisit(dismissOffer(walk), acceptance),
+    acceptance
+  );
+}
+
+function evaluatePoints(
+  firstStep: WalkStep,
+  { visit, points }: OfferAcceptance
+): WalkChange {
+  const { lat, lon } = getStation(visit.stationId);
+  const visitPosition = { lat, lon, timeMs: visit.timeMs };
+  const { walk, events } = collectSteps(
+    firstStep,
     points,
     (currentWalk, point, index) =>
-      evaluateStations(currentWalk, point, points[index - 1] ?? null)
+      evaluateStations(currentWalk, point, points[index - 1] ?? visitPosition)
   );
   // An offer that a later point resolved is not announced.
-  const events = change.events.filter(
-    (event) =>
-      event.kind === 'arrival' || event.offer === change.walk.recording.offer
+  const remainingEvents = events.filter(
+    (event) => event.kind === 'arrival' || event.offer === walk.recording.offer
   );
-  return { walk: change.walk, events };
+  return { walk, events: remainingEvents };
 }
 
 function recordVisit(
@@ -71,15 +87,19 @@ function recordVisit(
   );
 }
 
-export function goBackForStamp(walk: CurrentWalk): CurrentWalk {
+/** The later points matter only if the walker has already been back there. */
+function goBackForStamp(
+  walk: CurrentWalk,
+  acceptance: OfferAcceptance
+): WalkChange {
   const { offer } = walk.recording;
-  if (offer?.kind !== 'closeLoop') return walk;
-  return updateRecording(
+  if (offer?.kind !== 'closeLoop') return { walk };
+
+  const redirectedWalk = updateRecording(
     { ...walk, nextStationId: offer.nearestMissingStationId },
     { offer: null, isNearNextStation: false, closestApproach: null }
   );
-}
-
-export function dismissOffer(walk: CurrentWalk): CurrentWalk {
-  return updateRecording(walk, { offer: null });
+  const change = evaluatePoints({ walk: redirectedWalk }, acceptance);
+  const hasArrival = change.events?.some(({ kind }) => kind === 'arrival');
+  return hasArrival ? change : { walk: redirectedWalk };
 }

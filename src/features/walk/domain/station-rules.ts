@@ -1,4 +1,8 @@
-import { inferApproachInGap, trackApproach } from './approach-rules';
+import {
+  inferApproachInGap,
+  type TimedPosition,
+  trackApproach,
+} from './approach-rules';
 import { addArrival } from './arrival';
 import { isPreciseFix } from './fix-quality';
 import { findVisitOffer, raiseOffer } from './offer-rules';
@@ -31,7 +35,7 @@ export function isArrivalExpected(
 export function evaluateStations(
   previousWalk: CurrentWalk,
   point: TrackPoint,
-  previousFix: LocationFix | null
+  previousPosition: TimedPosition | null
 ): WalkStep {
   const stationId = isPreciseFix(point)
     ? findReachedStationId(previousWalk.lineId, point)
@@ -46,8 +50,8 @@ export function evaluateStations(
   }
 
   const walk =
-    point.link === 'gap' && previousFix !== null
-      ? inferApproachInGap(previousWalk, previousFix, point)
+    point.link === 'gap' && previousPosition !== null
+      ? inferApproachInGap(previousWalk, previousPosition, point)
       : previousWalk;
   if (stationId === null) return trackApproach(endVisit(walk, point), point);
 

@@ -24,18 +24,20 @@ export function createBatchRetry(
   saveFixes: SaveFixes
 ): BatchRetry {
   let unsavedFixes: readonly LocationFix[] = [];
+  let isFailureAnnounced = false;
 
   const saveBatch: SaveFixes = (newFixes) => {
-    const isFirstAttempt = unsavedFixes.length === 0;
     const fixes = [...unsavedFixes, ...newFixes];
     return saveFixes(fixes)
       .map(() => {
         unsavedFixes = [];
+        isFailureAnnounced = false;
       })
       .orTee(async (failure) => {
         unsavedFixes = fixes.slice(-MAX_UNSAVED_FIX_COUNT);
         context.noticeStore.getState().showFailure(failure);
-        if (isFirstAttempt) await announceSaveFailure(context);
+        if (!isFailureAnnounced) await announceSaveFailure(context);
+        isFailureAnnounced = true;
       });
   };
 

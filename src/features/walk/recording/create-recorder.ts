@@ -3,7 +3,7 @@ import { ResultAsync } from 'neverthrow';
 import { createTaskQueue } from '@/core/async/task-queue';
 import type { Failure } from '@/core/errors/failure';
 
-import { dismissOffer, goBackForStamp } from '../domain/offer-actions';
+import { dismissOffer } from '../domain/offer-actions';
 import { endWalk, pauseWalk, resumeWalk } from '../domain/walk-lifecycle';
 import { createBatchRetry } from './batch-retry';
 import type { Recorder, WalkUpdate } from './recorder';
@@ -76,7 +76,7 @@ export function createRecorder(recorderContext: RecorderContext): Recorder {
     switchDirection: () =>
       enqueueCommand(createOfferCommand('switchDirection')),
     closeLoop: () => enqueueCommand(createOfferCommand('closeLoop')),
-    goBackForStamp: () => enqueueCommand(createRuleCommand(goBackForStamp)),
+    goBackForStamp: () => enqueueCommand(createOfferCommand('goBack')),
     dismissOffer: () => enqueueCommand(createRuleCommand(dismissOffer)),
     answerGapQuestion: (answer) =>
       enqueueCommand(createGapAnswerCommand(answer)),

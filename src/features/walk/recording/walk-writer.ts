@@ -11,12 +11,7 @@ import {
   type PedometerSample,
 } from '../domain/pedometer-totals';
 import type { RecordingState } from '../domain/recording-state';
-import {
-  type CurrentWalk,
-  isInProgress,
-  type WalkPlan,
-  type WalkState,
-} from '../domain/walk';
+import { isInProgress, type WalkPlan, type WalkState } from '../domain/walk';
 import type { WalkChange } from '../domain/walk-change';
 import type { RecorderContext } from './recorder-context';
 import { readPedometer } from './sensors';
@@ -74,7 +69,7 @@ export function createWalkWriter(context: RecorderContext): WalkWriter {
         if (currentWalk !== null) {
           return { walk: currentWalk, previousState: currentWalk.state };
         }
-        const storedWalk: CurrentWalk = createWalk(
+        const storedWalk = createWalk(
           plan,
           idGenerator.createId(),
           clock.getTimeMs()

@@ -3,3 +3,9 @@
 jest.mock('react-native-reanimated/mock', () =>
   jest.requireActual('react-native-reanimated')
 );
+
+// Metro bundles the sheet's source. Jest would load its CommonJS build, whose
+// worklets do not work.
+jest.mock('@gorhom/bottom-sheet', () =>
+  jest.requireActual('@gorhom/bottom-sheet/src')
+);

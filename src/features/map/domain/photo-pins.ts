@@ -31,8 +31,8 @@ export interface PhotoPin {
 
 type Placement = Pick<PhotoPin, 'side' | 'bounds'>;
 
-function getDistance(from: PlanarPoint, to: PlanarPoint): number {
-  return Math.hypot(to.x - from.x, to.y - from.y);
+function getSquaredDistance(from: PlanarPoint, to: PlanarPoint): number {
+  return (to.x - from.x) ** 2 + (to.y - from.y) ** 2;
 }
 
 function findNearest<Item extends { readonly point: PlanarPoint }>(
@@ -40,11 +40,11 @@ function findNearest<Item extends { readonly point: PlanarPoint }>(
   point: PlanarPoint
 ): Item | undefined {
   let nearest: Item | undefined;
-  let nearestDistance = Infinity;
+  let minSquaredDistance = Infinity;
   for (const item of items) {
-    const distance = getDistance(item.point, point);
-    if (distance < nearestDistance)
-      [nearest, nearestDistance] = [item, distance];
+    const squaredDistance = getSquaredDistance(item.point, point);
+    if (squaredDistance < minSquaredDistance)
+      [nearest, minSquaredDistance] = [item, squaredDistance];
   }
   return nearest;
 }
@@ -103,7 +103,7 @@ export function groupPhotoPins({
     const nearestPin = findNearest(pins, point);
     if (
       nearestPin &&
-      getDistance(nearestPin.point, point) < GROUP_DISTANCE_PT
+      getSquaredDistance(nearestPin.point, point) < GROUP_DISTANCE_PT ** 2
     ) {
       nearestPin.photoIds.push(photo.id);
       continue;

@@ -64,6 +64,10 @@ export async function applyVariant(
 ) {
   await applyPhone(app, { phone: variant.phone, session });
   await app.setColorScheme(variant.colorScheme);
-  if (variant.textScale !== 1) await scaleText(app.page, variant.textScale);
   await app.simulator.setLanguage(variant.language);
+  // The second pass covers text that the first one's layout change rendered.
+  for (let pass = 0; pass < 2; pass += 1) {
+    await scaleText(app.page, variant.textScale);
+    await app.waitUntilSettled();
+  }
 }

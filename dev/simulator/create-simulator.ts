@@ -3,8 +3,8 @@ import { createStore } from 'zustand/vanilla';
 import type { CurrentWalk } from '@/features/walk/domain/walk';
 
 import { type AppCommands, createAppCommands } from './app-commands';
-import { followCurrentWalk } from './follow-current-walk';
 import { createDeviceCommands, type DeviceCommands } from './device-commands';
+import { followCurrentWalk } from './follow-current-walk';
 import { getFirstStation, getStationPosition } from './movements';
 import { updateCurrentFix } from './sensors';
 import type { SimulatorContext } from './simulator-context';

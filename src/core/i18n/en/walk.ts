@@ -67,8 +67,9 @@ export const walk = {
     distance: 'Distance',
     steps: 'Steps',
     recenter: 'Recentre the map',
+    progress: 'Progress',
     formatProgressLabel: (stampCount: string): string =>
-      `${stampCount}. See the walk so far`,
+      `${stampCount}. See your progress`,
     walkingHint: 'Don’t operate while walking',
     camera: 'Camera',
     stamps: 'Stamps',

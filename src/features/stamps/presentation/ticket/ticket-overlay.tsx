@@ -15,7 +15,7 @@ import { ThemeScope } from '@/core/theme/theme-scope';
 import { spacing } from '@/core/theme/tokens';
 
 const MAX_ARTWORK_SIZE = 272;
-const MIN_ARTWORK_SIZE = 150;
+const MIN_ARTWORK_SIZE = 124;
 /** The height of a ticket's text and of the button beneath it. */
 const RESERVED_HEIGHT = 385;
 

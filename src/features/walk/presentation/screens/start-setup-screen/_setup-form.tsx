@@ -56,6 +56,8 @@ export function SetupForm({ lineId }: { readonly lineId: LineId }): ReactNode {
     <>
       <View role="radiogroup" aria-label={setup.title} style={styles.list}>
         <FlashList
+          // Sorting starts a new list, so that screen readers follow the new order.
+          key={position === null ? 'lineOrder' : 'nearestFirst'}
           data={choices}
           extraData={startStationId}
           keyExtractor={({ station }) => station.id}

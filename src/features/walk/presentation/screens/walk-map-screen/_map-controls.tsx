@@ -66,7 +66,7 @@ export function MapControls({
               color="textSecondary"
               maxFontSizeMultiplier={MAX_CHIP_FONT_SCALE}
             >
-              {map.stamps}
+              {map.progress}
             </Text>
           </View>
           <Icon icon={ChevronRight} size="small" color="textSecondary" />

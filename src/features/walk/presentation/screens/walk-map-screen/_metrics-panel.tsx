@@ -62,6 +62,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderLeftColor: colors.separator,
     borderLeftWidth: borderWidths.thin,
   },
-  metrics: { flexGrow: 1, gap: spacing.small, paddingLeft: spacing.large },
+  metrics: { flexGrow: 1, gap: spacing.small, paddingLeft: spacing.medium },
   metric: { flexGrow: 1 },
 }));

@@ -92,14 +92,17 @@ export function RemainingWay({ walk }: WalkProps): ReactNode {
           {isActive && <ArrivalTime walk={walk} etaMinutes={etaMinutes} />}
         </Figure>
       </View>
-      <View style={styles.row}>
-        <Text variant="labelMedium" color="textSecondary" isTabular>
-          {sign.formatLoopRemaining(
-            joinQuantity(formatDistance(getRemainingLoopDistanceM(walk)))
-          )}
-        </Text>
-        {isActive && <FinishForecast walk={walk} />}
-      </View>
+      {walk.nextStationId !== walk.startStationId && (
+        <View style={styles.row}>
+          {' '}
+          <Text variant="labelMedium" color="textSecondary" isTabular>
+            {sign.formatLoopRemaining(
+              joinQuantity(formatDistance(getRemainingLoopDistanceM(walk)))
+            )}
+          </Text>
+          {isActive && <FinishForecast walk={walk} />}{' '}
+        </View>
+      )}
     </View>
   );
 }

@@ -15,12 +15,14 @@ import { createGapPrompt, createOfferPrompt } from './_prompts';
 import { useRecorderCommand } from './_use-recorder-command';
 import { useRecordingHealth } from './_use-recording-health';
 
-/** Shows only the most urgent message, so that the map stays visible. */
-export function StatusBanner({
-  walk,
-}: {
+interface StatusBannerProps {
   readonly walk: CurrentWalk;
-}): ReactNode {
+  /** True behind the dialog, which may be asking the same question. */
+  readonly isHidden: boolean;
+}
+
+/** Shows only the most urgent message, so that the map stays visible. */
+export function StatusBanner({ walk, isHidden }: StatusBannerProps): ReactNode {
   const translation = useTranslation();
   const { text, formatShortDate, formatTime, getName } = translation;
   const { allStamps, healthProblems, paused, segmentHints } = text.walk;
@@ -31,6 +33,7 @@ export function StatusBanner({
   const promptContext = { walk, translation, runCommand };
   const hintId = findSegmentHintId(walk);
 
+  if (isHidden) return null;
   if (
     health === 'permissionMissing' ||
     health === 'approximateLocation' ||

@@ -83,7 +83,7 @@ export function WalkView({
             ]}
           >
             <MetricsPanel walk={walk} />
-            <StatusBanner walk={walk} />
+            <StatusBanner walk={walk} isHidden={dialog.dialogProps !== null} />
           </ScrollView>
           <View style={styles.middle}>{isHintVisible && <WalkingHint />}</View>
           <MapControls

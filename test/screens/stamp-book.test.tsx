@@ -1,0 +1,88 @@
+import { screen } from '@testing-library/react-native';
+
+import { paths } from '@/core/navigation/paths';
+
+import { pressButton } from '../support/photo-screen-actions';
+import { renderApp } from '../support/render-app';
+import { createTestEnvironment } from '../support/test-environment';
+import { getStationPosition } from '../support/walk-positions';
+import {
+  applyChange,
+  countOverlays,
+  openWalk,
+  pressBackOnOverlay,
+} from '../support/walk-screen-actions';
+
+const initialUrl = paths.stampBook;
+
+function listStampLabels() {
+  return screen
+    .getAllByRole('button', { name: / stamp, / })
+    .map(({ props }) => props.accessibilityLabel ?? props['aria-label']);
+}
+
+test('lists every station in the order of the walk, with its status', async () => {
+  await openWalk({ initialUrl });
+
+  const labels = listStampLabels();
+
+  expect(labels).toHaveLength(30);
+  expect(labels.slice(0, 3)).toEqual([
+    'Tokyo stamp, 8:30',
+    'Yurakucho stamp, Next',
+    'Shimbashi stamp, Not collected yet',
+  ]);
+});
+
+test('shows a stamp that arrives while it is open', async () => {
+  const { driver } = await openWalk({ initialUrl });
+
+  await applyChange(() => driver.visitStations('yurakucho'));
+
+  expect(screen.getByText('2 of 30')).toBeOnTheScreen();
+});
+
+test('marks a stamp that the walker added', async () => {
+  await openWalk({
+    initialUrl,
+    prepareWalk: async (driver) => {
+      await driver.jumpTo(getStationPosition('yurakucho', 150));
+      await driver.jumpTo(getStationPosition('yurakucho', 260));
+      await driver.recorder.claimMissedStamp();
+    },
+  });
+
+  expect(listStampLabels()[1]).toMatch(/Added by you$/);
+});
+
+test('a tap opens a collected stamp with its title', async () => {
+  await openWalk({ initialUrl });
+
+  await pressButton(/^Tokyo stamp/);
+
+  expect(screen.getByText('Red Brick Welcome')).toBeOnTheScreen();
+});
+
+test('a tap on an uncollected stamp says how to get it', async () => {
+  await openWalk({ initialUrl });
+
+  await pressButton(/^Ueno stamp/);
+
+  expect(screen.getByText('Walk to Ueno to see its stamp.')).toBeOnTheScreen();
+});
+
+test('Android back closes an opened stamp', async () => {
+  await openWalk({ initialUrl });
+  await pressButton(/^Tokyo stamp/);
+
+  await pressBackOnOverlay();
+
+  expect(countOverlays()).toBe(0);
+});
+
+test('says so when no walk is in progress', async () => {
+  jest.useRealTimers();
+  await renderApp(await createTestEnvironment(), { initialUrl });
+
+  expect(screen.getByText('No walk in progress')).toBeOnTheScreen();
+});

@@ -43,8 +43,10 @@ function findNearest<Item extends { readonly point: PlanarPoint }>(
   let minSquaredDistance = Infinity;
   for (const item of items) {
     const squaredDistance = getSquaredDistance(item.point, point);
-    if (squaredDistance < minSquaredDistance)
-      [nearest, minSquaredDistance] = [item, squaredDistance];
+    if (squaredDistance < minSquaredDistance) {
+      nearest = item;
+      minSquaredDistance = squaredDistance;
+    }
   }
   return nearest;
 }

@@ -119,6 +119,26 @@ describe('walking or resting', () => {
     expect(walk.pausedMs).toBe(expectedPausedMs);
   });
 
+  test('is asked when the app opens on Home', async () => {
+    await openWalk({ initialUrl: '/', prepareWalk: loseSignal });
+    await flushUpdates();
+
+    expect(getHeading('Were you walking or resting?')).toBeOnTheScreen();
+  });
+
+  test('does not keep the walker from Home', async () => {
+    const { app } = await openWalk({
+      initialUrl: '/',
+      prepareWalk: loseSignal,
+    });
+    await flushUpdates();
+    await pressBackOnOverlay();
+
+    await pressButton('Back');
+
+    expect(app.getPathname()).toBe('/');
+  });
+
   test('Android back closes the dialog and keeps the question as a banner', async () => {
     await openWalk({ prepareWalk: loseSignal });
 

@@ -112,6 +112,22 @@ test('a failed read keeps the loaded walk and raises the notice', async () => {
   });
 });
 
+test('recording restarts once a failed launch is retried', async () => {
+  const { device, environment } = await beginTestWalk();
+  const { core, walk } = environment.dependencies;
+  device.setState({ isLocationStarted: false });
+  const spy = spyOnStatements(environment.connection);
+  spy.shouldFail = () => true;
+  startWalkSession(core, walk);
+  await waitUntilIdle();
+  spy.shouldFail = () => false;
+
+  await walk.walkStore.refreshWalk();
+  await waitUntilIdle();
+
+  expect(device.getState().isLocationStarted).toBe(true);
+});
+
 test('an ended walk is held until its arrivals are shown', async () => {
   const { driver, getSnapshot, walkStore } = await startSession();
   await driver.recorder.finishWalk();

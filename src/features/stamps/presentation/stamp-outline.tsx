@@ -16,6 +16,7 @@ const VIEW_BOX_SIZE = STAMP_CANVAS_SIZE + 2 * CANVAS_MARGIN;
 /** Starts a second line, as in 高輪ゲートウェイ. */
 const LONG_KATAKANA_SUFFIX = /[ァ-ー]{4,}$/;
 const MAX_LARGE_NAME_LENGTH = 4;
+const MIN_HEADING_OUTLINE_SIZE = 180;
 
 interface StampOutlineProps {
   readonly station: Station;
@@ -32,6 +33,7 @@ export function StampOutline({
   const { colors } = useTheme();
   const lineWidth = isHighlighted ? borderWidths.thick : borderWidths.thin;
   const isLongName = station.nameJa.length > MAX_LARGE_NAME_LENGTH;
+  const cellVariant = isLongName ? 'labelSmall' : 'bodyMedium';
 
   return (
     <View aria-hidden style={[styles.outline, { width: size, height: size }]}>
@@ -50,7 +52,9 @@ export function StampOutline({
         />
       </Svg>
       <Text
-        variant={isLongName ? 'labelSmall' : 'bodyMedium'}
+        variant={
+          size >= MIN_HEADING_OUTLINE_SIZE ? 'headingSmall' : cellVariant
+        }
         color={isHighlighted ? 'accent' : 'textSecondary'}
         align="center"
         allowFontScaling={false}

@@ -65,13 +65,21 @@ function startForegroundWork(
   function synchronizeRecording(): void {
     const { notice, dismissNotice, showFailure } = noticeStore.getState();
     if (isLocationNotice(notice)) dismissNotice();
-    void recorder.synchronizeRecording().orTee(showFailure);
+    void recorder.synchronizeRecording().orTee((failure) => {
+      // Every screen already explains a database that cannot be read.
+      if (walkStore.getState().status !== 'failed') showFailure(failure);
+    });
   }
 
   void walkStore.refreshWalk();
   synchronizeRecording();
   return [
     recorder.subscribe(() => void walkStore.refreshWalk()),
+    walkStore.subscribe(({ status }, previousState) => {
+      if (previousState.status === 'failed' && status === 'loaded') {
+        synchronizeRecording();
+      }
+    }),
     networkStatus.subscribe((isOnline) => {
       networkStore.setState({ isOnline });
       routeTracker.getState().setOnline(isOnline);

@@ -1,14 +1,16 @@
 import { router, useNavigationContainerRef, usePathname } from 'expo-router';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 
 import { paths } from '@/core/navigation/paths';
 
 import { isInProgress } from '../domain/walk';
 import { useWalkDependencies, useWalkStore } from './walk-context';
+import { selectCurrentWalk } from './walk-store';
 
 /**
  * Opens Walk map for a tapped notification, and from Home for a walk that ended
- * with arrivals not yet shown. Call it once, in the root layout.
+ * with arrivals not yet shown or that has a new walking-or-resting question.
+ * Call it once, in the root layout.
  */
 export function useWalkMapNavigation(): void {
   const { notifier } = useWalkDependencies();
@@ -18,10 +20,15 @@ export function useWalkMapNavigation(): void {
     (state) => state.status === 'loaded' && !isInProgress(state.walk)
   );
 
+  const gapStartMs = useWalkStore(
+    (state) => selectCurrentWalk(state)?.recording.gapQuestion?.startMs
+  );
+  const handledGapStartMs = useRef<number>(undefined);
+
   useEffect(
     () =>
       notifier.subscribeToTaps(() => {
-        const stack = navigationRef.current?.getRootState()?.routes[0]?.state;
+        const stack = navigationRef.current?.getRootState().routes[0]?.state;
         const isWalkMapOpen = stack?.routes.some(
           ({ name }) => `/${name}` === paths.walkMap
         );
@@ -34,4 +41,12 @@ export function useWalkMapNavigation(): void {
   useEffect(() => {
     if (isHomeVisible && hasEndedUnseen) router.navigate(paths.walkMap);
   }, [hasEndedUnseen, isHomeVisible]);
+
+  // Once for each question, so that Home stays reachable without an answer.
+  useEffect(() => {
+    if (gapStartMs === undefined || gapStartMs === handledGapStartMs.current)
+      return;
+    handledGapStartMs.current = gapStartMs;
+    if (isHomeVisible) router.navigate(paths.walkMap);
+  }, [gapStartMs, isHomeVisible]);
 }

@@ -2,8 +2,8 @@ import { useStore } from 'zustand';
 
 import { createRequiredContext } from '@/core/react/create-required-context';
 
-import type { CurrentWalk } from '../domain/walk';
 import type { RouteGuidance } from '../domain/route-guidance';
+import type { CurrentWalk } from '../domain/walk';
 import type { WalkDependencies } from '../walk-dependencies';
 import { selectCurrentWalk, type WalkStoreState } from './walk-store';
 

@@ -12,6 +12,9 @@ import { TicketCard } from '../ticket/ticket-card';
 import { useArtworkSize } from '../ticket/ticket-overlay';
 import { useStampPress } from './_use-stamp-press';
 
+/** This ticket has less text than a stamp's, so its artwork is larger. */
+const RING_SCALE = 1.15;
+
 interface LoopTicketProps {
   readonly progress: LoopProgress;
   readonly footer: ReactNode;
@@ -20,7 +23,7 @@ interface LoopTicketProps {
 export function LoopTicket({ progress, footer }: LoopTicketProps): ReactNode {
   const { text, getName } = useTranslation();
   const { stampStyle, cardStyle } = useStampPress();
-  const size = useArtworkSize();
+  const size = useArtworkSize() * RING_SCALE;
   const start = getStation(progress.startStationId);
   const lineName = getName(getLine(start.lineId));
   useAnnouncement(text.stamps.loopClosedTitle);

@@ -100,7 +100,7 @@ export function RemainingWay({ walk }: WalkProps): ReactNode {
               joinQuantity(formatDistance(getRemainingLoopDistanceM(walk)))
             )}
           </Text>
-          {isActive && <FinishForecast walk={walk} />}{' '}
+          {isActive && <FinishForecast walk={walk} />}
         </View>
       )}
     </View>

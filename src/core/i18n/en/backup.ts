@@ -11,7 +11,7 @@ export const backup = {
   unavailableWhileRecording:
     'A walk is being recorded. Pause or finish it to back up or restore.',
   runningTitles: { backup: 'Backing up', restore: 'Restoring' },
-  runningMessage: 'Keep Ekiwa open. Cancelling leaves everything as it was.',
+  runningMessage: 'Keep Ekiwa open. It’s safe to cancel.',
   phases: {
     collecting: 'Collecting your walks',
     compressing: 'Making the file',

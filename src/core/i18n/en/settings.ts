@@ -13,12 +13,12 @@ export const settings = {
   permissions: {
     location: {
       title: 'Location',
-      purpose: 'Draws your track and stamps each station',
+      purpose: 'For your track and stamps',
     },
     motion: { title: 'Motion', purpose: 'Counts your steps and distance' },
     notifications: {
       title: 'Notifications',
-      purpose: 'Tells you when you arrive, with the screen off',
+      purpose: 'Tells you when you arrive',
     },
     camera: { title: 'Camera', purpose: 'Takes photos along the way' },
     photoLibrary: {
@@ -52,7 +52,7 @@ export const settings = {
   about: {
     title: 'About',
     summary: 'Safety, privacy, credits and version',
-    tagline: 'Walk the loop, one station stamp at a time.',
+    tagline: 'Walk the loop, stamp by stamp.',
     formatVersion: (version: string): string => `Version ${version}`,
     safety: {
       title: 'Walking safely',

@@ -28,7 +28,7 @@ export const settings: typeof english = {
   },
   statuses: {
     granted: 'オン',
-    undetermined: '許可',
+    undetermined: '未設定',
     denied: 'オフ',
     approximate: '変更',
     servicesDisabled: 'オフ',

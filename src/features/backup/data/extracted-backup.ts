@@ -2,8 +2,8 @@ import type { FilePath, FileSystem } from '@/core/files/file-system';
 
 import {
   getWalkEntryName,
-  MANIFEST_ENTRY_NAME,
   type Manifest,
+  MANIFEST_ENTRY_NAME,
   MAX_JSON_BYTES,
   parseJson,
   parseManifest,

@@ -50,9 +50,7 @@ export function hasOrderedTimes({
   const arrivalTimesMs = arrivals.map(({ arrivedAtMs }) => arrivedAtMs);
   return (
     isInProgress(walk) === (walk.endedAtMs === null) &&
-    [walk, ...intervals].every(
-      ({ startedAtMs, endedAtMs }) => (endedAtMs ?? Infinity) >= startedAtMs
-    ) &&
+    (walk.endedAtMs ?? Infinity) >= walk.startedAtMs &&
     areNondecreasing([walk.startedAtMs, ...arrivalTimesMs]) &&
     areIncreasing(intervals.map(({ startedAtMs }) => startedAtMs)) &&
     areIncreasing(points.map(({ timeMs }) => timeMs))

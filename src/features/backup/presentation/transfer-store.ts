@@ -52,7 +52,7 @@ export function isRunning(transfer: Transfer): transfer is RunningTransfer {
 export function createTransferStore(
   dependencies: TransferDependencies
 ): StoreApi<TransferState> {
-  const { filePicker, fileSystem, shareSheet } = dependencies;
+  const { filePicker, fileSystem, noticeStore, shareSheet } = dependencies;
   let abortController: AbortController | undefined;
 
   return createStore<TransferState>()((set, get) => {
@@ -69,6 +69,8 @@ export function createTransferStore(
       operation: (context: TransferContext) => Promise<Transfer>
     ): ResultAsync<void, Failure> {
       if (isRunning(get().transfer)) return okAsync();
+      // The failure of an earlier attempt would otherwise stay on screen.
+      noticeStore.getState().dismissNotice();
       abortController = new AbortController();
       const { signal } = abortController;
       const phase = kind === 'backup' ? 'collecting' : 'opening';

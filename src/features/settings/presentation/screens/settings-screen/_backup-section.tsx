@@ -1,12 +1,14 @@
 import Download from 'lucide-react-native/icons/download';
 import Upload from 'lucide-react-native/icons/upload';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { SectionHeader } from '@/core/components/section-header';
 import { Text } from '@/core/components/text';
 import { useTranslation } from '@/core/i18n/translation-context';
 import { useAsyncAction } from '@/core/react/use-async-action';
 import { useFocusedQuery } from '@/core/react/use-focused-query';
+import { spacing } from '@/core/theme/tokens';
 import {
   useBackupDependencies,
   useTransferStore,
@@ -36,7 +38,9 @@ export function BackupSection(): ReactNode {
   return (
     <>
       <SectionHeader title={text.settings.backupTitle} />
-      <Text color="textSecondary">{text.settings.backupIntroduction}</Text>
+      <Text color="textSecondary" style={styles.introduction}>
+        {text.settings.backupIntroduction}
+      </Text>
       {isRecording && (
         <InlineNote message={text.backup.unavailableWhileRecording} />
       )}
@@ -60,3 +64,7 @@ export function BackupSection(): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  introduction: { marginBottom: spacing.small },
+});

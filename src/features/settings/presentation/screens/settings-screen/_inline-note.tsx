@@ -28,7 +28,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.thumbnail,
     flexDirection: 'row',
     gap: spacing.medium,
-    marginTop: spacing.small,
+    marginVertical: spacing.small,
     padding: spacing.medium,
   },
 }));

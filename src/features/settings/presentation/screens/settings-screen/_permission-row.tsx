@@ -6,7 +6,7 @@ import Images from 'lucide-react-native/icons/images';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Music from 'lucide-react-native/icons/music';
 import type { ReactNode } from 'react';
-import { Platform } from 'react-native';
+import { Platform, useWindowDimensions } from 'react-native';
 
 import { ListRow } from '@/core/components/list-row';
 import type { Dictionary } from '@/core/i18n/dictionary';
@@ -18,6 +18,9 @@ import type {
 
 import { ActionRow } from './_action-row';
 import { StatusBadge } from './_status-badge';
+
+/** Above it, a badge leaves the title too little width on a small phone. */
+const MAX_BADGE_FONT_SCALE = 1.35;
 
 const ICONS: Record<PermissionKind, LucideIcon> = {
   location: MapPin,
@@ -58,6 +61,7 @@ export function PermissionRow({
   onPress,
 }: PermissionRowProps): ReactNode {
   const { settings } = useTranslation().text;
+  const { fontScale } = useWindowDimensions();
   const rowProps = {
     icon: ICONS[kind],
     title: settings.permissions[kind].title,
@@ -66,6 +70,17 @@ export function PermissionRow({
 
   if (status === undefined || status === 'unavailable') {
     return <ListRow {...rowProps} />;
+  }
+  if (fontScale > MAX_BADGE_FONT_SCALE) {
+    const detail = `${settings.statuses[status]} · ${rowProps.detail}`;
+    return (
+      <ActionRow
+        {...rowProps}
+        detail={detail}
+        trailing={null}
+        onPress={onPress}
+      />
+    );
   }
   return (
     <ActionRow

@@ -17,7 +17,7 @@ const STATUS_COLORS: Record<
   Record<'fill' | 'content', ColorName>
 > = {
   granted: { fill: 'selection', content: 'accent' },
-  undetermined: { fill: 'textPrimary', content: 'surface' },
+  undetermined: { fill: 'surfaceSecondary', content: 'textPrimary' },
   denied: { fill: 'surfaceSecondary', content: 'textSecondary' },
   approximate: { fill: 'surfaceSecondary', content: 'warning' },
   servicesDisabled: { fill: 'surfaceSecondary', content: 'warning' },

@@ -33,7 +33,6 @@ async function openDetail(
   await takePhoto(app, { isLandscape });
   await savePhoto(app, comment);
   await app.press(/^Photo near/);
-  await app.press('Dismiss');
 }
 
 export const states: ScreenState[] = [
@@ -96,7 +95,6 @@ export const states: ScreenState[] = [
         await app.press('Take photo');
         await savePhoto(app, '');
       }
-      await app.press('Dismiss');
       await app.press(/^4 photos near/);
     },
   },

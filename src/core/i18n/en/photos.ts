@@ -31,7 +31,8 @@ export const photos = {
   review: {
     retake: 'Retake',
     save: 'Save photo',
-    saved: 'Photo saved',
+    savedWithoutPin:
+      'Photo saved without a pin, since your position isn’t known yet.',
     saveSong: 'Save song',
     askSongTitle: 'Add the song you’re playing',
     askSongDetail: 'Allow access to Apple Music',

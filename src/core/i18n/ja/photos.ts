@@ -34,7 +34,7 @@ export const photos: typeof english = {
   review: {
     retake: '撮り直す',
     save: '写真を保存',
-    saved: '写真を保存しました',
+    savedWithoutPin: '現在地がわからないため、ピンなしで写真を保存しました。',
     saveSong: '曲も保存',
     askSongTitle: '再生中の曲を写真に残す',
     askSongDetail: 'Apple Musicへのアクセスを許可',

@@ -32,6 +32,7 @@ export function CaptureFlow({ initialWalk }: CaptureFlowProps): ReactNode {
   const navigation = useNavigation();
   const { deleteDrafts, savePhoto } = usePhotoDependencies();
   const showConfirmation = useNoticeStore((state) => state.showConfirmation);
+  const dismissNotice = useNoticeStore((state) => state.dismissNotice);
   const captureDraft = useCaptureDraft(initialWalk);
   const [settings, setSettings] = useState(DEFAULT_SETTINGS);
   const [draft, setDraft] = useState<PhotoDraft | null>(null);
@@ -43,7 +44,9 @@ export function CaptureFlow({ initialWalk }: CaptureFlowProps): ReactNode {
 
   const save = useAsyncAction((reviewedDraft: PhotoDraft) =>
     savePhoto(reviewedDraft, comment).map(() => {
-      showConfirmation(text.photos.review.saved);
+      // The new pin is the confirmation. Both calls clear an earlier failure.
+      if (reviewedDraft.position) dismissNotice();
+      else showConfirmation(text.photos.review.savedWithoutPin);
       setIsSaved(true);
     })
   );

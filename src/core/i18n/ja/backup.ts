@@ -21,7 +21,7 @@ export const backup: typeof english = {
   },
   cancelling: 'キャンセルしています…',
   formatPercent: (percent) => `${percent}%`,
-  readyTitle: 'バックアップができました',
+  readyTitle: '保存の準備ができました',
   readyMessage:
     'この端末以外の場所に保存してください。ファイルには歩いた軌跡と写真が含まれ、受け取った人は誰でも開けます。',
   formatMissingPhotos: (count) =>

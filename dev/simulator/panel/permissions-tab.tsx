@@ -43,7 +43,7 @@ export function PermissionsTab({ simulator }: SimulatorProps): ReactNode {
   return (
     <>
       {PERMISSION_KINDS.map((kind) => (
-        <ChoiceField
+        <ChoiceField<PermissionStatus>
           key={kind}
           label={LABELS[kind]}
           options={[
@@ -55,7 +55,7 @@ export function PermissionsTab({ simulator }: SimulatorProps): ReactNode {
           onChange={(status) => simulator.setPermission(kind, status)}
         />
       ))}
-      <ChoiceField<PermissionStatus>
+      <ChoiceField
         label="Answer when the app asks"
         options={ANSWER_OPTIONS}
         value={promptAnswer}

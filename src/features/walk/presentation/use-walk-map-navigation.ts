@@ -28,7 +28,10 @@ export function useWalkMapNavigation(): void {
   useEffect(
     () =>
       notifier.subscribeToTaps(() => {
-        const stack = navigationRef.current?.getRootState().routes[0]?.state;
+        // The tap that launched the app is reported before navigation is ready.
+        const stack = navigationRef.isReady()
+          ? navigationRef.getRootState().routes[0]?.state
+          : undefined;
         const isWalkMapOpen = stack?.routes.some(
           ({ name }) => `/${name}` === paths.walkMap
         );

@@ -94,7 +94,6 @@ export function RemainingWay({ walk }: WalkProps): ReactNode {
       </View>
       {walk.nextStationId !== walk.startStationId && (
         <View style={styles.row}>
-          {' '}
           <Text variant="labelMedium" color="textSecondary" isTabular>
             {sign.formatLoopRemaining(
               joinQuantity(formatDistance(getRemainingLoopDistanceM(walk)))

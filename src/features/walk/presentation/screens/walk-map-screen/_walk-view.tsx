@@ -1,11 +1,10 @@
 import { type ReactNode, useCallback, useMemo, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import Animated from 'react-native-reanimated';
 
 import { useTranslation } from '@/core/i18n/translation-context';
 import { useContentInsets } from '@/core/react/use-content-insets';
 import { useLayoutSize } from '@/core/react/use-layout-size';
-import { motion, spacing } from '@/core/theme/tokens';
+import { spacing } from '@/core/theme/tokens';
 import { MapView } from '@/features/map/presentation/map-view';
 import { usePhotoPinNavigation } from '@/features/photos/presentation/use-photo-pin-navigation';
 import {
@@ -23,11 +22,6 @@ import { useFocusPoints, useWalkScene } from './_use-walk-scene';
 import { WalkOverlays } from './_walk-overlays';
 import { WalkSheet } from './_walk-sheet';
 import { useWalkingHint, WalkingHint } from './_walking-hint';
-
-const FADE_TRANSITION = {
-  transitionProperty: 'opacity',
-  transitionDuration: motion.fadeMs,
-} as const;
 
 /** An ended walk keeps only its map, behind the arrivals not yet shown. */
 export function WalkView({
@@ -66,12 +60,8 @@ export function WalkView({
         onPress={reportMapTouch}
       />
       {isCurrentWalk(walk) && (
-        <Animated.View
-          style={[
-            styles.panels,
-            FADE_TRANSITION,
-            { opacity: hasUnshownArrivals(walk) ? 0 : 1 },
-          ]}
+        <View
+          style={[styles.panels, { opacity: hasUnshownArrivals(walk) ? 0 : 1 }]}
         >
           <ScrollView
             bounces={false}
@@ -96,7 +86,7 @@ export function WalkView({
             onFinish={dialog.requestFinish}
             onLayout={handleSheetLayout}
           />
-        </Animated.View>
+        </View>
       )}
       <WalkOverlays
         snapshot={snapshot}

@@ -25,9 +25,9 @@ export const photos: typeof english = {
     deniedTitle: 'カメラを使用できません',
     deniedMessage:
       '撮影するには、設定でカメラへのアクセスを許可してください。ウォークはそのまま続けられます。',
-    unavailableTitle: 'カメラを起動できませんでした',
+    unavailableTitle: 'カメラを起動できません',
     unavailableMessage:
-      'ほかのアプリが使用中の可能性があります。そのアプリを閉じて、もう一度お試しください。',
+      'カメラを使用中のほかのアプリを閉じて、もう一度お試しください。',
     noWalkTitle: 'ウォーク中ではありません',
     noWalkMessage: 'ウォークを始めると、撮った写真を地図に残せます。',
   },

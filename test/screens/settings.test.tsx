@@ -44,6 +44,24 @@ test('the switch stores the notification preference', async () => {
   );
 });
 
+test('turning the switch off cancels a scheduled pause reminder', async () => {
+  const { dependencies, device } = await renderSettings();
+  const { recorder } = dependencies.walk;
+  await act(async () => {
+    await recorder.beginWalk({
+      lineId: 'yamanote',
+      startStationId: 'tokyo',
+      direction: 'cw',
+    });
+    await recorder.pauseWalk();
+  });
+  expect(device.getState().reminder).not.toBeNull();
+
+  await pressByRole('switch', /^Walk alerts/);
+
+  expect(device.getState().reminder).toBeNull();
+});
+
 test('turning the switch on asks for an undetermined permission', async () => {
   await renderSettings({ notifications: 'undetermined' });
 

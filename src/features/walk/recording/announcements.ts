@@ -16,7 +16,9 @@ export function getRecordingText(
   return DICTIONARIES[context.localeSource.getLanguage()].recording;
 }
 
-function areNotificationsEnabled(context: RecorderContext): Promise<boolean> {
+export function areNotificationsEnabled(
+  context: RecorderContext
+): Promise<boolean> {
   return readPreference(context.keyValueStorage, 'notificationsEnabled');
 }
 

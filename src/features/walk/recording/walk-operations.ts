@@ -11,7 +11,11 @@ import {
 import { markGap } from '../domain/gap-question';
 import { type CurrentWalk, isInProgress, type WalkPlan } from '../domain/walk';
 import type { LocationFix } from '../domain/walk-services';
-import { announceEvents, cancelPauseReminder } from './announcements';
+import {
+  announceEvents,
+  areNotificationsEnabled,
+  cancelPauseReminder,
+} from './announcements';
 import type { WalkUpdate } from './recorder';
 import type { RecorderContext } from './recorder-context';
 import { startSensors, stopSensors } from './sensors';
@@ -102,7 +106,9 @@ export function synchronizeRecording(
       const state = change?.walk.state;
       if (change !== null) await completeChange(context, change);
       if (state !== 'active') await stopSensors(context);
-      if (state !== 'paused') await cancelPauseReminder(context);
+      if (state !== 'paused' || !(await areNotificationsEnabled(context))) {
+        await cancelPauseReminder(context);
+      }
       return state === 'active';
     })
     .orTee(() => restartSensorsIfActive(context))

@@ -6,11 +6,13 @@ import { useTranslation } from '@/core/i18n/translation-context';
 import { usePermissionStore } from '@/core/react/core-context';
 import { useAsyncAction } from '@/core/react/use-async-action';
 import { usePreferenceStore } from '@/features/preferences/presentation/preference-context';
+import { useWalkDependencies } from '@/features/walk/presentation/walk-context';
 
 import { InlineNote } from './_inline-note';
 
 export function NotificationSwitch(): ReactNode {
   const { notifications } = useTranslation().text.settings;
+  const { recorder } = useWalkDependencies();
   const isOn = usePreferenceStore((state) => state.notificationsEnabled);
   const setPreference = usePreferenceStore((state) => state.setPreference);
   const status = usePermissionStore((state) => state.statuses.notifications);
@@ -24,7 +26,10 @@ export function NotificationSwitch(): ReactNode {
       if (result.isOk() && isEnabled && status === 'undetermined') {
         await requestPermission('notifications');
       }
-      return result;
+      // Cancels a pause reminder that is already scheduled.
+      return isEnabled
+        ? result
+        : result.asyncAndThen(recorder.synchronizeRecording);
     }
   );
 

@@ -66,7 +66,7 @@ export const history = {
     title: 'Share walk',
     previewLabel: 'Preview of the image',
     imageButton: 'Share image',
-    imageNote: 'The image shows the line and your stamps, never your track.',
+    imageNote: 'The image never shows your track.',
     gpxButton: 'Export GPX file',
     gpxNote:
       'The GPX file is for other map apps. It holds your exact track, times and photo comments.',

@@ -22,8 +22,7 @@ export const history: typeof english = {
     backToMap: '地図に戻る',
     abandonedDetail: 'ここまでの記録は残っています。続きはまた別の日に。',
     shortWalkTitle: '一周も、まずは一歩から',
-    formatShortWalkDetail: (stationName) =>
-      `次はおとなりの${stationName}まで歩いてみませんか。`,
+    formatShortWalkDetail: (stationName) => `次はとなりの${stationName}まで。`,
   },
   totals: {
     totalTime: '合計時間',
@@ -54,11 +53,10 @@ export const history: typeof english = {
     title: '記録を共有',
     previewLabel: '共有する画像のプレビュー',
     imageButton: '画像を共有',
-    imageNote:
-      '画像に入るのは路線図とスタンプだけで、歩いた軌跡は含まれません。',
+    imageNote: '画像には、歩いた軌跡は含まれません。',
     gpxButton: 'GPXファイルを書き出す',
     gpxNote:
-      'GPXはほかの地図アプリで使えます。正確な軌跡と時刻、写真のコメントが含まれます。',
+      'GPXはほかの地図アプリで使えます。\n正確な軌跡と時刻、写真のコメントを含みます。',
     appNameJa: '駅輪',
     formatCaption: (lineName, walkTitle) => `${lineName}・${walkTitle}`,
     formatTrackName: (lineName, date) => `${lineName}ウォーク ${date}`,

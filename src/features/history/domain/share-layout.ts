@@ -1,13 +1,12 @@
-import { getDistanceM } from '@/core/geo/coordinates';
 import type { PlanarPoint } from '@/core/geo/projection';
 import type { LineId } from '@/features/lines/domain/line';
-import { getStation } from '@/features/lines/domain/line-catalog';
 import { getLoopShape } from '@/features/lines/domain/loop-shape';
 import {
-  getLastStationId,
   getMissingStampCount,
   type WalkRecord,
 } from '@/features/walk/domain/walk';
+
+import { listLabeledStationIds } from './share-labels';
 
 export const SHARE_IMAGE_SIZE_PX = { widthPx: 1080, heightPx: 1350 };
 /** The card is laid out in points at half the image's size on every device. */
@@ -20,7 +19,6 @@ const MAX_CAPTIONED_STAMP_COUNT = 12;
 const MAX_COLUMN_COUNT = 5;
 const MAX_CELL_SIZE = 230;
 const MIN_LOOP_WIDTH = 216;
-const MIN_LABEL_GAP_M = 2000;
 
 /** A grid with a centred opening for the loop. The other cells hold stamps. */
 interface Frame {
@@ -49,7 +47,8 @@ const FRAMES: Record<LineId, Frame> = {
     hasCenterStamp: true,
   },
 };
-const CENTER_STAMP_CELL_COUNT = 1.4;
+/** In cells. The loop's widest part lies east of its bounds' centre. */
+const CENTER_STAMP = { offsetX: 0.3, size: 1.25 };
 
 /** Positions are centres, in points from the artwork's top left corner. */
 export interface StampPlacement extends PlanarPoint {
@@ -131,9 +130,10 @@ function createFrameLayout({
   });
   if (frame.hasCenterStamp) {
     stamps.push({
-      ...CENTER,
       stationId: startStationId,
-      cellSize: cellSize * CENTER_STAMP_CELL_COUNT,
+      cellSize: CENTER_STAMP.size * cellSize,
+      x: CENTER.x + CENTER_STAMP.offsetX * cellSize,
+      y: CENTER.y,
     });
   }
   return {
@@ -146,18 +146,6 @@ function createFrameLayout({
     hasCaptions: false,
     labeledStationIds: [],
   };
-}
-
-/** The start, and the last station unless their labels could overlap. */
-function listLabeledStationIds(walk: WalkRecord): string[] {
-  const lastStationId = getLastStationId(walk);
-  const gapM = getDistanceM(
-    getStation(walk.startStationId),
-    getStation(lastStationId)
-  );
-  return gapM < MIN_LABEL_GAP_M
-    ? [walk.startStationId]
-    : [walk.startStationId, lastStationId];
 }
 
 /** The collected stamps in arrival order, as large as fits beside the loop. */
@@ -180,15 +168,11 @@ function createSideLayout(walk: WalkRecord): ShareLayout {
   const rowCount = Math.ceil(stampCount / columnCount);
   const rowHeight = cellSize + captionHeight;
   const loopWidth = ARTWORK_SIZE.width - columnCount * cellSize;
+  const loopSize = { width: loopWidth, height: ARTWORK_SIZE.height };
   const top = CENTER.y - (rowCount * rowHeight) / 2;
 
   return {
-    loop: {
-      x: loopWidth / 2,
-      y: CENTER.y,
-      width: loopWidth,
-      height: ARTWORK_SIZE.height,
-    },
+    loop: { x: loopWidth / 2, y: CENTER.y, ...loopSize },
     stamps: stampedStationIds.map((stationId, index) => ({
       stationId,
       cellSize,
@@ -196,7 +180,7 @@ function createSideLayout(walk: WalkRecord): ShareLayout {
       y: top + Math.floor(index / columnCount) * rowHeight + cellSize / 2,
     })),
     hasCaptions,
-    labeledStationIds: listLabeledStationIds(walk),
+    labeledStationIds: listLabeledStationIds(walk, loopSize),
   };
 }
 

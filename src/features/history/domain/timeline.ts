@@ -64,13 +64,11 @@ export function listTimelineEntries(
   }
 
   const segments = listSegments(walk, arrivals, intervals);
-  const entries = arrivals
-    .slice(0, 1)
-    .map((arrival): TimelineEntry => ({
-      kind: 'arrival',
-      arrival,
-      isClosing: false,
-    }));
+  const entries = arrivals.slice(0, 1).map((arrival): TimelineEntry => ({
+    kind: 'arrival',
+    arrival,
+    isClosing: false,
+  }));
 
   // The outer bounds are open, so that no photo falls outside the timeline.
   let fromMs = -Infinity;

@@ -5,7 +5,6 @@ import { Text } from '@/core/components/text';
 import { useTranslation } from '@/core/i18n/translation-context';
 import { spacing } from '@/core/theme/tokens';
 import { getLine } from '@/features/lines/domain/line-catalog';
-import { getLoopShape } from '@/features/lines/domain/loop-shape';
 import { LoopDiagram } from '@/features/lines/presentation/loop-diagram';
 import type { WalkRecord } from '@/features/walk/domain/walk';
 import { getLoopProgress } from '@/features/walk/domain/walk-progress';
@@ -14,8 +13,11 @@ import { getWalkHeadline } from '../../get-walk-headline';
 
 /** A narrower window cannot fit "29 stations" in the display size beside the loop. */
 const MIN_DISPLAY_WINDOW_WIDTH = 390;
+/** Larger, "Hamamatsucho" would break beside the loop. */
+const MAX_DETAIL_FONT_SCALE = 1.7;
 const DIAGRAM_WIDTH_RATIO = 0.245;
-const DIAGRAM_STROKE_WIDTH = 7;
+const DIAGRAM_HEIGHT = 150;
+const DIAGRAM_STROKE_WIDTH = 6;
 
 export function Headline({ walk }: { readonly walk: WalkRecord }): ReactNode {
   const translation = useTranslation();
@@ -24,44 +26,48 @@ export function Headline({ walk }: { readonly walk: WalkRecord }): ReactNode {
   const { title, distance, detail } = getWalkHeadline(walk, translation);
   const variant =
     windowWidth >= MIN_DISPLAY_WINDOW_WIDTH ? 'displayLarge' : 'headingXLarge';
-  const { widthM, heightM } = getLoopShape(walk.lineId);
-  const diagramWidth = windowWidth * DIAGRAM_WIDTH_RATIO;
 
   return (
-    <View style={styles.row}>
-      <View style={styles.texts}>
-        <Text variant="bodyMediumStrong" color="accent">
-          {text.lines.formatLineDirection(
-            getName(getLine(walk.lineId)),
-            text.lines.directions[walk.direction]
-          )}
-        </Text>
-        <View accessible role="heading" aria-level={1}>
-          <Text variant={variant} isSingleLine>
-            {title}
-          </Text>
-          {distance !== null && (
+    <View>
+      <Text variant="bodyMediumStrong" color="accent">
+        {text.lines.formatLineDirection(
+          getName(getLine(walk.lineId)),
+          text.lines.directions[walk.direction]
+        )}
+      </Text>
+      <View style={styles.row}>
+        <View style={styles.texts}>
+          <View accessible role="heading" aria-level={1}>
             <Text variant={variant} isSingleLine>
-              {distance}
+              {title}
             </Text>
-          )}
+            {distance !== null && (
+              <Text variant={variant} isSingleLine>
+                {distance}
+              </Text>
+            )}
+          </View>
+          <Text
+            variant="bodyLarge"
+            color="textSecondary"
+            maxFontSizeMultiplier={MAX_DETAIL_FONT_SCALE}
+          >
+            {detail}
+          </Text>
         </View>
-        <Text variant="bodyLarge" color="textSecondary">
-          {detail}
-        </Text>
+        <LoopDiagram
+          lineId={walk.lineId}
+          width={windowWidth * DIAGRAM_WIDTH_RATIO}
+          height={DIAGRAM_HEIGHT}
+          strokeWidth={DIAGRAM_STROKE_WIDTH}
+          progress={getLoopProgress(walk)}
+        />
       </View>
-      <LoopDiagram
-        lineId={walk.lineId}
-        width={diagramWidth}
-        height={(diagramWidth * heightM) / widthM}
-        strokeWidth={DIAGRAM_STROKE_WIDTH}
-        progress={getLoopProgress(walk)}
-      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { alignItems: 'center', flexDirection: 'row', gap: spacing.xSmall },
-  texts: { flex: 1, gap: spacing.small },
+  row: { flexDirection: 'row', gap: spacing.xSmall },
+  texts: { flex: 1, gap: spacing.small, paddingTop: spacing.small },
 });

@@ -50,12 +50,11 @@ export function Totals({ walk }: { readonly walk: Walk }): ReactNode {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small },
-  // Two tiles share a row until large text needs more than half of it.
   tile: {
     backgroundColor: colors.surfaceSecondary,
     borderRadius: radii.button,
+    flexBasis: '40%',
     flexGrow: 1,
-    minWidth: '48%',
     paddingHorizontal: spacing.large,
     paddingVertical: spacing.medium,
   },

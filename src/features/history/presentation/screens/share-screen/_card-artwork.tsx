@@ -8,11 +8,11 @@ import { LoopDiagram } from '@/features/lines/presentation/loop-diagram';
 import { StampImage } from '@/features/stamps/presentation/stamp-image';
 import { getLoopProgress } from '@/features/walk/domain/walk-progress';
 
+import { LOOP_STROKE_WIDTH } from '../../../domain/share-labels';
 import { ARTWORK_SIZE, createShareLayout } from '../../../domain/share-layout';
 import type { WalkHistory } from '../../../domain/walk-history';
 import { CardText } from './_card-text';
 
-const LOOP_STROKE_WIDTH = 12;
 /** The rest of a cell is the gap between stamps. */
 const STAMP_CELL_RATIO = 0.95;
 
@@ -26,7 +26,7 @@ export function CardArtwork({
   history,
   onStampLoad,
 }: CardArtworkProps): ReactNode {
-  const { formatTime } = useTranslation();
+  const { formatRelativeTime } = useTranslation();
   const { walk, arrivals } = history;
   const { loop, stamps, hasCaptions, labeledStationIds } =
     createShareLayout(walk);
@@ -35,7 +35,7 @@ export function CardArtwork({
     const arrival = arrivals.find(
       (candidate) => candidate.stationId === stationId
     );
-    return arrival && formatTime(arrival.arrivedAtMs);
+    return arrival && formatRelativeTime(arrival.arrivedAtMs, walk.startedAtMs);
   }
 
   return (

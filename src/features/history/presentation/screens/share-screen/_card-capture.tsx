@@ -36,9 +36,9 @@ export function CardCapture({
 
   useEffect(() => {
     if (isReady && cardRef.current !== null) {
-      void writeImageFile(walk, cardRef.current)
-        .then(toLoadState)
-        .then(onSettled);
+      void writeImageFile(walk, cardRef.current).then((result) =>
+        onSettled(toLoadState(result))
+      );
       return undefined;
     }
     const timer = setTimeout(

@@ -12,8 +12,8 @@ import { radii, spacing } from '@/core/theme/tokens';
 import { SHARE_CARD_SIZE } from '../../../domain/share-layout';
 
 const ASPECT_RATIO = SHARE_CARD_SIZE.width / SHARE_CARD_SIZE.height;
-/** Leaves both buttons visible on a short phone. */
-const MAX_WINDOW_HEIGHT_RATIO = 0.53;
+/** The header, both buttons and their notes, which stay visible on a short phone. */
+const CONTROLS_HEIGHT = 360;
 
 interface ImagePreviewProps {
   readonly state: LoadState<SharedFile>;
@@ -27,7 +27,7 @@ export function ImagePreview({ state, onRetry }: ImagePreviewProps): ReactNode {
   const window = useWindowDimensions();
   const width = Math.min(
     window.width - 2 * spacing.xLarge,
-    window.height * MAX_WINDOW_HEIGHT_RATIO * ASPECT_RATIO
+    (window.height - CONTROLS_HEIGHT) * ASPECT_RATIO
   );
 
   if (state.status === 'failed')

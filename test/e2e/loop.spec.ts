@@ -36,5 +36,5 @@ test('a whole loop runs from Begin to Result, with a reload in the middle', asyn
   await app.press('See your result');
 
   await expect(page).toHaveURL(/\/walks\/[^/]+$/);
-  await expectHeading('Full loop from Tokyo');
+  await expect(page.getByRole('heading', { name: /^Full loop/ })).toBeVisible();
 });

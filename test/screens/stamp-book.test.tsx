@@ -17,8 +17,8 @@ const initialUrl = paths.stampBook;
 
 function listStampLabels() {
   return screen
-    .getAllByRole('button', { name: / stamp, / })
-    .map(({ props }) => props.accessibilityLabel ?? props['aria-label']);
+    .getAllByLabelText(/ stamp, /)
+    .map(({ props }) => props['aria-label']);
 }
 
 test('lists every station in the order of the walk, with its status', async () => {

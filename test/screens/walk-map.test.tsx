@@ -150,7 +150,7 @@ describe('map', () => {
   test('the stamp chip opens Result for the walk in progress', async () => {
     const { app, driver } = await openWalk();
 
-    await pressButton('1 of 30 stamps. See your progress');
+    await pressButton('Stamps 1/30, Progress');
 
     expect(app.getPathname()).toBe(paths.getResult(driver.walkId));
   });

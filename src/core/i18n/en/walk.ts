@@ -68,8 +68,8 @@ export const walk = {
     steps: 'Steps',
     recenter: 'Recentre the map',
     progress: 'Progress',
-    formatProgressLabel: (stampCount: string): string =>
-      `${stampCount}. See your progress`,
+    formatProgressLabel: (stampFraction: string): string =>
+      `Stamps ${stampFraction}, Progress`,
     walkingHint: 'Don’t operate while walking',
     camera: 'Camera',
     stamps: 'Stamps',

@@ -69,7 +69,8 @@ export const walk: typeof english = {
     steps: '歩数',
     recenter: '現在地に戻る',
     progress: '途中経過',
-    formatProgressLabel: (stampCount) => `${stampCount}。途中経過を見る`,
+    formatProgressLabel: (stampFraction) =>
+      `スタンプ ${stampFraction}、途中経過`,
     walkingHint: '歩きながらの操作はやめましょう',
     camera: 'カメラ',
     stamps: 'スタンプ',

@@ -38,42 +38,45 @@ export function StampCell({
     .join(', ');
 
   return (
-    <Touchable aria-label={label} onPress={onPress} style={styles.cell}>
-      {status === 'collected' ? (
-        <StampImage station={station} size={stampSize} />
-      ) : (
-        <StampOutline
-          station={station}
-          size={stampSize}
-          isHighlighted={isNext}
-        />
-      )}
-      <Text
-        variant={isMissing ? 'labelMedium' : 'labelMediumStrong'}
-        color={isMissing ? 'textSecondary' : 'textPrimary'}
-        align="center"
-        isSingleLine
-        // Breaks between words, and shrinks a word that is too long.
-        numberOfLines={name.split(' ').length}
-        style={styles.name}
-      >
-        {name}
-      </Text>
-      {caption !== undefined && (
-        <View style={styles.caption}>
-          {isAddedByWalker && (
-            <Icon icon={Hand} size="small" color="textSecondary" />
-          )}
-          <Text
-            variant={isNext ? 'labelMediumStrong' : 'labelMedium'}
-            color={isNext ? 'accent' : 'textSecondary'}
-            align="center"
-            isTabular
-          >
-            {caption}
-          </Text>
-        </View>
-      )}
+    <Touchable onPress={onPress}>
+      {/* The artwork and its lettering are one image, which names the button. */}
+      <View role="img" aria-label={label} style={styles.cell}>
+        {status === 'collected' ? (
+          <StampImage station={station} size={stampSize} />
+        ) : (
+          <StampOutline
+            station={station}
+            size={stampSize}
+            isHighlighted={isNext}
+          />
+        )}
+        <Text
+          variant={isMissing ? 'labelMedium' : 'labelMediumStrong'}
+          color={isMissing ? 'textSecondary' : 'textPrimary'}
+          align="center"
+          isSingleLine
+          // Breaks between words, and shrinks a word that is too long.
+          numberOfLines={name.split(' ').length}
+          style={styles.name}
+        >
+          {name}
+        </Text>
+        {caption !== undefined && (
+          <View style={styles.caption}>
+            {isAddedByWalker && (
+              <Icon icon={Hand} size="small" color="textSecondary" />
+            )}
+            <Text
+              variant={isNext ? 'labelMediumStrong' : 'labelMedium'}
+              color={isNext ? 'accent' : 'textSecondary'}
+              align="center"
+              isTabular
+            >
+              {caption}
+            </Text>
+          </View>
+        )}
+      </View>
     </Touchable>
   );
 }

@@ -36,15 +36,13 @@ export function MapControls({
 }: MapControlsProps): ReactNode {
   const { text } = useTranslation();
   const { map } = text.walk;
-  const stampCount = walk.stampedStationIds.length;
   const stationCount = getLine(walk.lineId).stationIds.length;
+  const stampFraction = `${walk.stampedStationIds.length}/${stationCount}`;
 
   return (
     <View style={styles.controls}>
       <Touchable
-        aria-label={map.formatProgressLabel(
-          text.stamps.formatStampCount(stampCount, stationCount)
-        )}
+        aria-label={map.formatProgressLabel(stampFraction)}
         onPress={() => router.navigate(paths.getResult(walk.id))}
       >
         <FrostedPanel radius={radii.full} style={styles.chip}>
@@ -59,7 +57,7 @@ export function MapControls({
               isTabular
               maxFontSizeMultiplier={MAX_CHIP_FONT_SCALE}
             >
-              {stampCount}/{stationCount}
+              {stampFraction}
             </Text>
             <Text
               variant="labelSmall"

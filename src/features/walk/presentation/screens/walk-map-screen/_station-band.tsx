@@ -17,6 +17,8 @@ import { getLastStationId, type Walk } from '../../../domain/walk';
 
 const BAND_HEIGHT = 36;
 const TIP_WIDTH = 16;
+/** Two names share one row. */
+const MAX_NAME_FONT_SCALE = 1.25;
 const DOT_SIZE = 20;
 const DOT_BORDER_WIDTH = 3.5;
 
@@ -45,14 +47,24 @@ export function StationBand({ walk }: { readonly walk: Walk }): ReactNode {
       <View style={[styles.body, { backgroundColor: fill }]}>
         <View style={styles.side}>
           <Icon icon={Check} size="small" color={color} />
-          <Text variant="bodyMediumStrong" color={color} isSingleLine>
+          <Text
+            variant="bodyMediumStrong"
+            color={color}
+            isSingleLine
+            maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}
+          >
             {previousName}
           </Text>
         </View>
         <View style={styles.dot} />
         <View style={[styles.side, styles.followingSide]}>
           {isStartNext && <Icon icon={Flag} size="small" color={color} />}
-          <Text variant="bodyMediumStrong" color={color} isSingleLine>
+          <Text
+            variant="bodyMediumStrong"
+            color={color}
+            isSingleLine
+            maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}
+          >
             {followingName}
           </Text>
         </View>

@@ -20,6 +20,8 @@ import { useIsWindowShort } from './_use-is-window-short';
 import { useRecordingHealth } from './_use-recording-health';
 
 const MAX_LARGE_NAME_LENGTH = 13;
+/** A taller name would push the remaining distance out of view. */
+const MAX_NAME_FONT_SCALE = 1.25;
 
 const HEALTH_ICONS: Record<Exclude<RecordingHealth, 'good'>, LucideIcon> = {
   paused: Pause,
@@ -69,6 +71,7 @@ export function StationSign({
           role="heading"
           variant={isNameLarge ? 'headingXLarge' : 'headingLarge'}
           isSingleLine
+          maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}
         >
           {name}
         </Text>

@@ -18,6 +18,9 @@ import { radii, sizes, spacing } from '@/core/theme/tokens';
 
 import { useRecorderCommand } from './_use-recorder-command';
 
+/** The four labels share one row, and should stay the same size. */
+const MAX_LABEL_FONT_SCALE = 1.25;
+
 interface ActionButtonProps {
   readonly icon: LucideIcon;
   readonly label: string;
@@ -40,7 +43,12 @@ function ActionButton({
       style={[styles.button, isPrimary && styles.primaryButton]}
     >
       <Icon icon={icon} color={color} />
-      <Text variant="labelMediumStrong" color={color} isSingleLine>
+      <Text
+        variant="labelMediumStrong"
+        color={color}
+        isSingleLine
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+      >
         {label}
       </Text>
     </Touchable>

@@ -148,7 +148,8 @@ export const states: ScreenState[] = [
       await openDetail(app);
       await app.page
         .getByAltText('Photo', { exact: true })
-        .dispatchEvent('error');
+        .evaluate((image) => image.setAttribute('src', 'data:,'));
+      await app.page.getByText('This photo’s file is missing').waitFor();
     },
   },
   {

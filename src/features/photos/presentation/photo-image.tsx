@@ -19,6 +19,19 @@ interface PhotoImageProps {
   readonly onError?: () => void;
 }
 
+export function MissingFilePlaceholder(): ReactNode {
+  const styles = useStyles();
+  const { detail } = useTranslation().text.photos;
+  return (
+    <View style={styles.placeholder}>
+      <Icon icon={ImageOff} size="xLarge" color="textSecondary" />
+      <Text color="textSecondary" align="center">
+        {detail.missingFile}
+      </Text>
+    </View>
+  );
+}
+
 /** Fills its parent with the full image, or a placeholder if it fails to load. */
 export function PhotoImage({
   filePath,
@@ -26,21 +39,11 @@ export function PhotoImage({
   isDownscaled = true,
   onError,
 }: PhotoImageProps): ReactNode {
-  const styles = useStyles();
   const { detail } = useTranslation().text.photos;
   const uri = useCore().fileSystem.getUri(filePath);
   const [hasFailed, setHasFailed] = useState(false);
 
-  if (hasFailed) {
-    return (
-      <View style={styles.placeholder}>
-        <Icon icon={ImageOff} size="xLarge" color="textSecondary" />
-        <Text color="textSecondary" align="center">
-          {detail.missingFile}
-        </Text>
-      </View>
-    );
-  }
+  if (hasFailed) return <MissingFilePlaceholder />;
   return (
     <Image
       source={{ uri }}

@@ -1,6 +1,6 @@
 import Maximize from 'lucide-react-native/icons/maximize-2';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { FrostedPanel } from '@/core/components/frosted-panel';
 import { Icon } from '@/core/components/icon';
@@ -8,12 +8,16 @@ import { Touchable } from '@/core/components/touchable';
 import { useTranslation } from '@/core/i18n/translation-context';
 import { radii, spacing } from '@/core/theme/tokens';
 import type { Photo } from '@/features/photos/domain/photo';
-import { PhotoImage } from '@/features/photos/presentation/photo-image';
+import {
+  MissingFilePlaceholder,
+  PhotoImage,
+} from '@/features/photos/presentation/photo-image';
 
 import { PhotoViewer } from './_photo-viewer';
 
 /** Of the window. It leaves the comment visible below a portrait photo. */
 const MAX_HEIGHT_FRACTION = 0.56;
+const PLACEHOLDER_HEIGHT = 220;
 
 interface PhotoPreviewProps {
   readonly photo: Photo;
@@ -34,12 +38,18 @@ export function PhotoPreview({
     windowSize.height * MAX_HEIGHT_FRACTION
   );
 
+  if (isFileMissing) {
+    return (
+      <View style={[styles.frame, { height: PLACEHOLDER_HEIGHT }]}>
+        <MissingFilePlaceholder />
+      </View>
+    );
+  }
   return (
     <>
       <Touchable
-        role={isFileMissing ? 'img' : 'button'}
-        aria-label={isFileMissing ? detail.missingFile : detail.viewFullScreen}
-        onPress={() => setIsViewerOpen(!isFileMissing)}
+        aria-label={detail.viewFullScreen}
+        onPress={() => setIsViewerOpen(true)}
         style={[styles.frame, { height }]}
       >
         <PhotoImage
@@ -47,11 +57,10 @@ export function PhotoPreview({
           contentFit="cover"
           onError={onError}
         />
-        {!isFileMissing && (
-          <FrostedPanel radius={radii.full} style={styles.badge}>
-            <Icon icon={Maximize} size="small" />
-          </FrostedPanel>
-        )}
+
+        <FrostedPanel radius={radii.full} style={styles.badge}>
+          <Icon icon={Maximize} size="small" />
+        </FrostedPanel>
       </Touchable>
       {isViewerOpen && (
         <PhotoViewer photo={photo} onClose={() => setIsViewerOpen(false)} />

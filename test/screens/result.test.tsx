@@ -278,9 +278,9 @@ describe('photos', () => {
       .UNSAFE_getAllByType(Image)
       .map(({ props }) => String(props.source.uri));
 
-    expect(screen.getAllByRole('button', { name: /^Photo at/ })).toHaveLength(
-      2
-    );
+    expect(
+      screen.getAllByRole('button', { name: /^Photo(,| at)/ })
+    ).toHaveLength(2);
     expect(new Set(uris.filter((uri) => uri.includes(id)))).toEqual(
       new Set([expect.stringMatching(/\.thumbnail\.jpg$/)])
     );
@@ -295,7 +295,7 @@ describe('photos', () => {
     await openWithPhotos(300);
 
     expect(
-      screen.getAllByRole('button', { name: /^Photo at/ }).length
+      screen.getAllByRole('button', { name: /^Photo(,| at)/ }).length
     ).toBeLessThan(30);
   });
 });

@@ -81,7 +81,7 @@ export const states: ScreenState[] = [
     'Timeline'
   ),
   createResultState('stamps', SAMPLE_WALKS.abandoned, 'Stamps'),
-  createResultState('gallery', SAMPLE_WALKS.osakaLoop, 'Photos'),
+  createResultState('gallery', SAMPLE_WALKS.yamanoteLoop, 'Photos'),
   {
     name: 'in-progress',
     async setUp({ simulator }) {

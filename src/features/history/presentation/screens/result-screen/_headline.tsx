@@ -15,8 +15,9 @@ import { getWalkHeadline } from '../../get-walk-headline';
 const MIN_DISPLAY_WINDOW_WIDTH = 390;
 /** Larger, "Hamamatsucho" would break beside the loop. */
 const MAX_DETAIL_FONT_SCALE = 1.7;
+/** Fractions of the window's width. */
 const DIAGRAM_WIDTH_RATIO = 0.245;
-const DIAGRAM_HEIGHT = 150;
+const DIAGRAM_HEIGHT_RATIO = 0.35;
 const DIAGRAM_STROKE_WIDTH = 6;
 
 export function Headline({ walk }: { readonly walk: WalkRecord }): ReactNode {
@@ -58,7 +59,7 @@ export function Headline({ walk }: { readonly walk: WalkRecord }): ReactNode {
         <LoopDiagram
           lineId={walk.lineId}
           width={windowWidth * DIAGRAM_WIDTH_RATIO}
-          height={DIAGRAM_HEIGHT}
+          height={windowWidth * DIAGRAM_HEIGHT_RATIO}
           strokeWidth={DIAGRAM_STROKE_WIDTH}
           progress={getLoopProgress(walk)}
         />

@@ -55,5 +55,5 @@ export function MapPreview({ result, photos }: WalkContentProps): ReactNode {
 
 const styles = StyleSheet.create({
   frame: { height: MAP_HEIGHT },
-  button: { position: 'absolute', right: spacing.large, top: spacing.large },
+  button: { position: 'absolute', right: spacing.large, bottom: spacing.large },
 });

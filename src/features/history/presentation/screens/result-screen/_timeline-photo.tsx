@@ -19,11 +19,17 @@ const MAX_COMMENT_LINE_COUNT = 3;
 export function PhotoRow({ photo }: { readonly photo: Photo }): ReactNode {
   const { text, formatTime } = useTranslation();
   const time = formatTime(photo.takenAtMs);
+  const labelParts = [
+    text.photos.detail.title,
+    photo.comment,
+    time,
+    photo.song?.title,
+  ];
 
   return (
     <TimelineRow>
       <Touchable
-        aria-label={text.photos.formatPhotoLabel(time, photo.comment)}
+        aria-label={labelParts.filter(Boolean).join(', ')}
         onPress={() => openPhoto(photo.id)}
         style={styles.photo}
       >

@@ -26,7 +26,7 @@ export function CardArtwork({
   history,
   onStampLoad,
 }: CardArtworkProps): ReactNode {
-  const { formatRelativeTime } = useTranslation();
+  const { formatTime } = useTranslation();
   const { walk, arrivals } = history;
   const { loop, stamps, hasCaptions, labeledStationIds } =
     createShareLayout(walk);
@@ -35,7 +35,7 @@ export function CardArtwork({
     const arrival = arrivals.find(
       (candidate) => candidate.stationId === stationId
     );
-    return arrival && formatRelativeTime(arrival.arrivedAtMs, walk.startedAtMs);
+    return arrival && formatTime(arrival.arrivedAtMs);
   }
 
   return (

@@ -50,6 +50,7 @@ export function createDependencies(services: Services): Dependencies {
   const backup = createBackupDependencies({
     ...services,
     ...core,
+    modifyWalkFiles: photos.modifyWalkFiles,
     sweepOrphanFiles: photos.sweepOrphanFiles,
   });
   return { core, preferenceStore, photos, walk, history, backup };

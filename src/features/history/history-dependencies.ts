@@ -26,10 +26,11 @@ export function createHistoryDependencies(
   return {
     ...sharing,
     deleteWalk: (walkId) =>
-      recorder.deleteWalk(walkId).map(async () => {
-        // The walk is gone even if these fail. The next launch sweeps its photos.
-        await photos.deleteWalkPhotoFiles(walkId);
-        await sharing.deleteSharedFiles();
-      }),
+      photos
+        .modifyWalkFiles([walkId], () => recorder.deleteWalk(walkId))
+        .map(async () => {
+          // The walk is gone even if this fails.
+          await sharing.deleteSharedFiles();
+        }),
   };
 }

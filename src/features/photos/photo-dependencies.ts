@@ -67,7 +67,7 @@ export function createPhotoDependencies(
         .andTee(notifyChange),
     deletePhoto: ({ id, walkId }) =>
       photoFiles
-        .modifyWalkFiles(walkId, () =>
+        .modifyWalkFiles([walkId], () =>
           database.transact((connection) => deletePhotoRow(connection, id))
         )
         .andTee(notifyChange),

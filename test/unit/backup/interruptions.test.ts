@@ -106,7 +106,7 @@ test('a failed insert of the second walk also removes the first', async () => {
 test('the cleanup at launch removes the files of a restore that crashed', async () => {
   const target = await createTestEnvironment();
   await suspendRestoreBeforeInsert(target);
-  expect(Object.keys(readFiles(target, 'documents'))).toHaveLength(4);
+  expect(Object.keys(readFiles(target, 'documents/photos'))).toHaveLength(4);
 
   target.restartApp();
   await target.dependencies.photos.sweepOrphanFiles();

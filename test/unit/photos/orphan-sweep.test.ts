@@ -62,42 +62,52 @@ test('deletes the files that a photo deletion failed to remove', async () => {
   expect(listFiles()).toEqual([]);
 });
 
-test('deletes the directory of a walk whose rows are gone', async () => {
-  const { environment, walkId, sweepFiles } = await setUp();
+test('deletes the directory that a walk deletion failed to remove', async () => {
+  const { environment, walkId, listFiles, sweepFiles } = await setUp();
   await createPhoto(environment, { walkId });
-  await environment.dependencies.walk.recorder.deleteWalk(walkId);
+  jest
+    .spyOn(environment.services.fileSystem, 'deletePath')
+    .mockRejectedValueOnce(new Error('EIO'));
+  await environment.dependencies.history.deleteWalk(walkId);
+  expect(listFiles()).toHaveLength(2);
 
   await sweepFiles();
 
   expect(listFileNames(environment, 'documents/photos')).toEqual([]);
 });
 
-test.each([
-  { scenario: 'without', hasCrashed: false },
-  { scenario: 'with', hasCrashed: true },
-])(
-  'deletes nothing when the database is unreadable, $scenario an interrupted save',
-  async ({ hasCrashed }) => {
-    const { environment, walkId, listFiles, sweepFiles } = await setUp();
-    await createPhoto(environment, { walkId });
-    if (hasCrashed) await crashDuringSave(environment, walkId);
-    const expectedFiles = listFiles();
-    jest
-      .spyOn(environment.connection, 'getAllAsync')
-      .mockRejectedValue(new Error('SQLITE_CORRUPT'));
+test('a walk is deleted when its journal entry cannot be written', async () => {
+  const { environment, walkId } = await setUp();
+  await createPhoto(environment, { walkId });
+  jest
+    .spyOn(environment.services.fileSystem, 'writeText')
+    .mockRejectedValue(new Error('ENOSPC'));
 
-    const result = await sweepFiles();
+  await environment.dependencies.history.deleteWalk(walkId);
 
-    expect(result.isErr()).toBe(true);
-    expect(listFiles()).toEqual(expectedFiles);
-  }
-);
+  expect(listFileNames(environment, 'documents/photos')).toEqual([]);
+});
+
+test('deletes nothing when the database is unreadable', async () => {
+  const { environment, walkId, listFiles, sweepFiles } = await setUp();
+  await createPhoto(environment, { walkId });
+  await crashDuringSave(environment, walkId);
+  const expectedFiles = listFiles();
+  jest
+    .spyOn(environment.connection, 'getAllAsync')
+    .mockRejectedValue(new Error('SQLITE_CORRUPT'));
+
+  const result = await sweepFiles();
+
+  expect(result.isErr()).toBe(true);
+  expect(listFiles()).toEqual(expectedFiles);
+});
 
 test('waits for a modification whose files have no rows yet', async () => {
   const { environment, walkId, listFiles, sweepFiles } = await setUp();
   let filesDuringModification: string[] = [];
 
-  await environment.dependencies.photos.modifyWalkFiles(walkId, async () => {
+  await environment.dependencies.photos.modifyWalkFiles([walkId], async () => {
     await environment.services.fileSystem.writeText(
       getPhotoPaths(walkId, 'restored').filePath,
       ''
@@ -111,7 +121,7 @@ test('waits for a modification whose files have no rows yet', async () => {
   expect(filesDuringModification).toEqual(['restored.jpg']);
 });
 
-test('lists no walk directory when nothing was interrupted', async () => {
+test('lists only the journal when nothing was interrupted', async () => {
   const { environment, walkId, sweepFiles } = await setUp();
   await createPhoto(environment, { walkId });
   const listDirectory = jest.spyOn(
@@ -121,8 +131,5 @@ test('lists no walk directory when nothing was interrupted', async () => {
 
   await sweepFiles();
 
-  expect(listDirectory.mock.calls).toEqual([
-    ['documents/photo-journal'],
-    ['documents/photos'],
-  ]);
+  expect(listDirectory.mock.calls).toEqual([['documents/photo-journal']]);
 });

@@ -1,3 +1,8 @@
+import { ResultAsync } from 'neverthrow';
+
+import type { SqlConnection } from '@/core/database/sql-connection';
+import { type Failure, toFailure } from '@/core/errors/failure';
+
 import type { PickedFile } from '../domain/backup-services';
 import { finishAtLastPoint } from '../domain/finish-at-last-point';
 import { type RestoreSummary, throwIfAborted } from '../domain/transfer';
@@ -11,13 +16,8 @@ import {
 import { type ValidatedWalk, validateWalks } from './validate-walks';
 import { insertWalkRows, listWalkIds } from './walk-rows';
 
-/**
- * Moves the files first, then inserts every row in one transaction. Until it
- * commits the files belong to no walk, so the orphan sweep deletes them.
- */
-async function addWalks(
-  { database, fileSystem, signal, reportProgress }: TransferContext,
-  backup: ExtractedBackup,
+async function moveFiles(
+  { fileSystem, signal }: TransferContext,
   walks: readonly ValidatedWalk[]
 ): Promise<void> {
   const fileMoves = walks.flatMap((walk) => walk.fileMoves);
@@ -25,15 +25,34 @@ async function addWalks(
     throwIfAborted(signal);
     await fileSystem.moveFile(sourcePath, targetPath);
   }
-  await requireValue(
-    database.transact(async (connection) => {
-      for (const [index, { walkId }] of walks.entries()) {
-        const document = await backup.readWalkDocument(walkId);
-        await insertWalkRows(connection, finishAtLastPoint(document));
-        reportProgress('inserting', (index + 1) / walks.length);
-        throwIfAborted(signal);
-      }
-    })
+}
+
+/**
+ * Moves the files first, then inserts every row in one transaction. Unless it
+ * commits, the files have no rows and `modifyWalkFiles` deletes them.
+ */
+function addWalks(
+  context: TransferContext,
+  backup: ExtractedBackup,
+  walks: readonly ValidatedWalk[]
+): ResultAsync<void, Failure> {
+  const { database, modifyWalkFiles, signal, reportProgress } = context;
+  const walkIds = walks.map(({ walkId }) => walkId);
+
+  async function insertRows(connection: SqlConnection): Promise<void> {
+    for (const [index, walkId] of walkIds.entries()) {
+      const document = await backup.readWalkDocument(walkId);
+      await insertWalkRows(connection, finishAtLastPoint(document));
+      reportProgress('inserting', (index + 1) / walkIds.length);
+      throwIfAborted(signal);
+    }
+  }
+
+  return modifyWalkFiles(walkIds, () =>
+    ResultAsync.fromPromise(
+      moveFiles(context, walks),
+      toFailure('restoreFailed')
+    ).andThen(() => database.transact(insertRows))
   );
 }
 
@@ -48,7 +67,7 @@ export async function restoreBackup(
 
   const storedIds = new Set(await requireValue(database.read(listWalkIds)));
   const newWalks = walks.filter(({ walkId }) => !storedIds.has(walkId));
-  await addWalks(context, backup, newWalks);
+  await requireValue(addWalks(context, backup, newWalks));
 
   // The restore is committed. The next launch retries a failed cleanup.
   await Promise.allSettled([fileSystem.deletePath(TRANSFER_DIRECTORY)]);

@@ -20,7 +20,7 @@ const RESERVED_BYTES = 20e6;
 
 export type TransferDependencies = CoreDependencies &
   BackupServices &
-  Pick<PhotoFiles, 'sweepOrphanFiles'>;
+  PhotoFiles;
 
 export type TransferContext = TransferDependencies & TransferTask;
 

@@ -5,26 +5,24 @@ import type { CoreDependencies } from '@/core/core-dependencies';
 import { type Failure, toFailure } from '@/core/errors/failure';
 import type { FilePath } from '@/core/files/file-system';
 
-import { getWalkDirectory, PHOTOS_DIRECTORY } from '../domain/photo-paths';
+import { getWalkDirectory } from '../domain/photo-paths';
 import { selectWalkPhotos } from './photo-table';
 
 /** Holds one empty file, named by walk ID, per unfinished modification. */
 const JOURNAL_DIRECTORY = 'documents/photo-journal';
 
-/** Keeps the files below `PHOTOS_DIRECTORY` consistent with the rows. */
+/** Keeps the photo files consistent with the rows. */
 export interface PhotoFiles {
   /**
-   * Runs `operation`, which changes both files and rows of one walk, exclusive
+   * Runs `operation`, which changes both files and rows of `walkIds`, exclusive
    * of the sweep. It must write a file before inserting its row. Files left
-   * without a row by a failure or a crash are deleted. It must not call another
-   * method of `PhotoFiles`: it would wait for itself.
+   * without a row by a deletion, a failure or a crash are deleted. It must not
+   * call another method of `PhotoFiles`: it would wait for itself.
    */
   readonly modifyWalkFiles: <Value>(
-    walkId: string,
+    walkIds: readonly string[],
     operation: () => PromiseLike<Result<Value, Failure>>
   ) => ResultAsync<Value, Failure>;
-  /** Call after the walk's rows are deleted. The sweep retries a failure. */
-  readonly deleteWalkPhotoFiles: (walkId: string) => ResultAsync<void, Failure>;
   /** Lists only the journalled walks. Deletes nothing after a failed read. */
   readonly sweepOrphanFiles: () => ResultAsync<void, Failure>;
 }
@@ -58,6 +56,7 @@ export function createPhotoFiles({
           photos.flatMap((photo) => [photo.filePath, photo.thumbnailPath])
         );
         const directory = getWalkDirectory(walkId);
+        if (photos.length === 0) await fileSystem.deletePath(directory);
         for (const name of await listNames(directory)) {
           const path: FilePath = `${directory}/${name}`;
           if (!referencedPaths.has(path)) await fileSystem.deletePath(path);
@@ -66,33 +65,19 @@ export function createPhotoFiles({
       });
   }
 
-  function deleteUnknownWalkDirectories(): ResultAsync<void, Failure> {
-    return database
-      .read((connection) =>
-        connection.getAllAsync<{ id: string }>('SELECT id FROM walks', [])
-      )
-      .map(async (rows) => {
-        const walkIds = new Set(rows.map(({ id }) => id));
-        for (const name of await listNames(PHOTOS_DIRECTORY)) {
-          if (walkIds.has(name)) continue;
-          await fileSystem.deletePath(getWalkDirectory(name));
-        }
-      });
+  function writeJournalEntry(walkId: string): Promise<void> {
+    return fileSystem.writeText(`${JOURNAL_DIRECTORY}/${walkId}`, '');
   }
 
   return {
-    modifyWalkFiles: (walkId, operation) =>
+    modifyWalkFiles: (walkIds, operation) =>
       runExclusively(async () => {
-        await fileSystem.writeText(`${JOURNAL_DIRECTORY}/${walkId}`, '');
+        // A full disk can fail an entry, and must not prevent a deletion.
+        await Promise.allSettled(walkIds.map(writeJournalEntry));
         const result = await operation();
         // A failed cleanup keeps the journal entry, so the sweep retries it.
-        await Promise.allSettled([reconcileWalk(walkId)]);
+        await Promise.allSettled(walkIds.map(reconcileWalk));
         return result;
-      }),
-    deleteWalkPhotoFiles: (walkId) =>
-      runExclusively(async () => {
-        await fileSystem.deletePath(getWalkDirectory(walkId));
-        return ok();
       }),
     sweepOrphanFiles: () =>
       runExclusively(async () => {
@@ -100,7 +85,7 @@ export function createPhotoFiles({
           const result = await reconcileWalk(walkId);
           if (result.isErr()) return result;
         }
-        return deleteUnknownWalkDirectories();
+        return ok();
       }),
   };
 }

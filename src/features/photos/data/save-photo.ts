@@ -58,7 +58,7 @@ export function createSavePhoto({
       savedToLibrary: false,
     };
     return photoFiles
-      .modifyWalkFiles(photo.walkId, () =>
+      .modifyWalkFiles([photo.walkId], () =>
         ResultAsync.fromPromise(
           writeFiles(draft, photo),
           toFailure('storageWriteFailed')

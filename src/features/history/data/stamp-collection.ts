@@ -15,7 +15,10 @@ export function listCollectedStamps(
 ): Promise<CollectedStamp[]> {
   return connection.getAllAsync<CollectedStamp>(
     `SELECT station_id AS stationId, min(arrived_at_ms) AS firstArrivedAtMs,
-       count(DISTINCT walk_id) AS walkCount
+       count(*) FILTER (
+         WHERE seq > 0
+           OR NOT (SELECT is_loop_closed FROM walks WHERE id = arrival.walk_id)
+       ) AS walkCount
      FROM arrivals AS arrival
      WHERE seq > 0 OR EXISTS (
        SELECT 1 FROM arrivals WHERE walk_id = arrival.walk_id AND seq = 1

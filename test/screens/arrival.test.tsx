@@ -3,8 +3,8 @@ import { impactAsync } from 'expo-haptics';
 
 import { paths } from '@/core/navigation/paths';
 
-import { goBack, pressButton } from '../support/photo-screen-actions';
 import { flushUpdates, renderApp } from '../support/render-app';
+import { goBack, pressButton } from '../support/screen-actions';
 import { beginTestWalk } from '../support/walk-driver';
 import { getStationPosition } from '../support/walk-positions';
 import {

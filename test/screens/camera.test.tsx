@@ -18,13 +18,13 @@ import {
   TOKYO_PLAN,
   TOKYO_POSITION,
 } from '../support/photo-fixtures';
+import { flushUpdates, renderApp } from '../support/render-app';
 import {
   goBack,
   openPath,
   pressButton,
   typeComment,
-} from '../support/photo-screen-actions';
-import { flushUpdates, renderApp } from '../support/render-app';
+} from '../support/screen-actions';
 import { createTestEnvironment } from '../support/test-environment';
 
 /** 55 m south of `TOKYO_POSITION`. */

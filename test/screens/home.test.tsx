@@ -2,14 +2,10 @@ import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 
 import { recordGeneratedWalk } from '../../dev/tracks/record-walk';
 import { flushUpdates, renderApp } from '../support/render-app';
+import { pressByRole } from '../support/screen-actions';
 import { createTestEnvironment } from '../support/test-environment';
 
 const PLAN = { lineId: 'yamanote', startStationId: 'tokyo', direction: 'cw' };
-
-async function pressByRole(role, name) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await flushUpdates();
-}
 
 async function recordWalk({ dependencies, device }, legCount) {
   const { recorder } = dependencies.walk;

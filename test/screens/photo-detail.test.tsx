@@ -10,13 +10,13 @@ import {
   createPhoto,
   listPhotos,
 } from '../support/photo-fixtures';
+import { renderApp } from '../support/render-app';
 import {
   goBack,
   openPath,
   pressButton,
   typeComment,
-} from '../support/photo-screen-actions';
-import { renderApp } from '../support/render-app';
+} from '../support/screen-actions';
 import { createTestEnvironment } from '../support/test-environment';
 
 type PhotoFields = Partial<Parameters<typeof createPhoto>[1]>;

@@ -1,12 +1,12 @@
 import { screen } from 'expo-router/testing-library';
 
 import { createPhoto, listFileNames } from '../support/photo-fixtures';
-import { pressButton } from '../support/photo-screen-actions';
 import { renderApp } from '../support/render-app';
 import {
   createFinishedWalk,
   openResult,
 } from '../support/result-screen-actions';
+import { pressButton } from '../support/screen-actions';
 import { beginTestWalk, type WalkDriver } from '../support/walk-driver';
 import { spyOnStatements } from '../support/walk-sql-spy';
 

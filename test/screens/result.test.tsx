@@ -7,13 +7,13 @@ import { insertPhoto } from '@/features/photos/data/photo-table';
 import { getPhotoPaths } from '@/features/photos/domain/photo-paths';
 
 import { createPhoto } from '../support/photo-fixtures';
-import { pressButton } from '../support/photo-screen-actions';
 import { flushUpdates, renderApp } from '../support/render-app';
 import {
   createFinishedWalk,
   openResult,
   walkTo,
 } from '../support/result-screen-actions';
+import { pressButton } from '../support/screen-actions';
 import { createTestEnvironment } from '../support/test-environment';
 import { beginTestWalk, MINUTE_MS } from '../support/walk-driver';
 import { spyOnStatements } from '../support/walk-sql-spy';

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 import { Dimensions, Platform } from 'react-native';
 
 import {
@@ -6,6 +6,7 @@ import {
   setPermissionStatus,
 } from '../../dev/fakes/fake-device';
 import { flushUpdates, renderApp } from '../support/render-app';
+import { pressByRole } from '../support/screen-actions';
 import { createTestEnvironment } from '../support/test-environment';
 
 async function renderSettings(statuses = {}) {
@@ -18,11 +19,6 @@ async function renderSettings(statuses = {}) {
   });
   await renderApp(environment, { initialUrl: '/settings' });
   return environment;
-}
-
-async function pressByRole(role, name) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await flushUpdates();
 }
 
 function setFontScale(fontScale) {

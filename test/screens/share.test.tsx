@@ -7,8 +7,8 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { paths } from '@/core/navigation/paths';
 
 import { listFileNames } from '../support/photo-fixtures';
-import { pressButton } from '../support/photo-screen-actions';
 import { flushUpdates, renderApp } from '../support/render-app';
+import { pressButton } from '../support/screen-actions';
 import { beginTestWalk } from '../support/walk-driver';
 
 /** Opens the screen for a walk with two stamps. */

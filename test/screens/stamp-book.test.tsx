@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { paths } from '@/core/navigation/paths';
 
-import { pressButton } from '../support/photo-screen-actions';
 import { renderApp } from '../support/render-app';
+import { pressButton } from '../support/screen-actions';
 import { createTestEnvironment } from '../support/test-environment';
 import { getStationPosition } from '../support/walk-positions';
 import {

@@ -9,8 +9,8 @@ import {
   type FakeDeviceState,
   INITIAL_DEVICE_STATE,
 } from '../../dev/fakes/fake-device';
-import { openPath, pressButton } from '../support/photo-screen-actions';
 import { flushUpdates, renderApp } from '../support/render-app';
+import { openPath, pressButton } from '../support/screen-actions';
 import { createTestEnvironment } from '../support/test-environment';
 import { getStationPosition } from '../support/walk-positions';
 import {

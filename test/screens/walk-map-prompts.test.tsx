@@ -3,8 +3,8 @@ import { Modal } from 'react-native';
 
 import { paths } from '@/core/navigation/paths';
 
-import { goBack, pressButton } from '../support/photo-screen-actions';
 import { flushUpdates } from '../support/render-app';
+import { goBack, pressButton } from '../support/screen-actions';
 import { MINUTE_MS, type WalkDriver } from '../support/walk-driver';
 import { getOpenPosition, getStationPosition } from '../support/walk-positions';
 import {

@@ -3,8 +3,8 @@ import { Profiler as MockProfiler } from 'react';
 import type { TextProps } from '@/core/components/text';
 import type { MapProps } from '@/features/map/presentation/map-contract';
 
-import { pressButton } from '../support/photo-screen-actions';
 import { flushUpdates } from '../support/render-app';
+import { pressButton } from '../support/screen-actions';
 import { MINUTE_MS, SECOND_MS } from '../support/walk-driver';
 import { getOpenPosition } from '../support/walk-positions';
 import {

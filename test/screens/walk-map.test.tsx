@@ -8,8 +8,8 @@ import {
   setPermissionStatus,
 } from '../../dev/fakes/fake-device';
 import { createFakeRouteSource } from '../support/fake-route-source';
-import { goBack, pressButton } from '../support/photo-screen-actions';
 import { flushUpdates, renderApp } from '../support/render-app';
+import { goBack, pressButton } from '../support/screen-actions';
 import { createTestEnvironment } from '../support/test-environment';
 import { beginTestWalk, MINUTE_MS } from '../support/walk-driver';
 import { getOpenPosition, getStationPosition } from '../support/walk-positions';

@@ -3,9 +3,13 @@ import { router } from 'expo-router';
 
 import { flushUpdates } from './render-app';
 
-export async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
+export async function pressByRole(role: string, name: string | RegExp) {
+  fireEvent.press(screen.getByRole(role, { name }));
   await flushUpdates();
+}
+
+export function pressButton(name: string | RegExp) {
+  return pressByRole('button', name);
 }
 
 export function typeComment(comment: string) {

@@ -10,7 +10,6 @@ import {
   recordWalk,
 } from '../support/backup-driver';
 import { flushUpdates, renderApp } from '../support/render-app';
-import { pressButton } from '../support/screen-actions';
 import { createTestEnvironment } from '../support/test-environment';
 
 /** Covers the timer that precedes each checksum. */
@@ -25,6 +24,11 @@ beforeEach(async () => {
 const renderSettings = () =>
   renderApp(environment, { initialUrl: '/settings' });
 const getButton = (name) => screen.getByRole('button', { name });
+
+async function pressButton(name) {
+  fireEvent.press(getButton(name));
+  await flushUpdates(TRANSFER_DURATION_MS);
+}
 
 async function restoreFile(bytes = readFixture('backup-v1.zip')) {
   stagePickedFile(environment.rootDirectory, bytes);

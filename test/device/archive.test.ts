@@ -29,6 +29,8 @@ beforeEach(() => {
   library.subscribe.mockReturnValue({ remove: removeSubscription });
 });
 
+afterEach(() => jest.useRealTimers());
+
 test('passes its sources as a list of decoded paths', async () => {
   await archive.createArchive('cache/a b.zip', {
     sourceDirectories: ['documents/写真'],
@@ -40,6 +42,38 @@ test('passes its sources as a list of decoded paths', async () => {
     expect.stringMatching(/\/a b\.zip$/),
     1
   );
+});
+
+test('derives the progress of a new archive from its size', async () => {
+  jest.useFakeTimers();
+  await fileSystem.writeText('cache/source/a.jpg', '12345678');
+  await fileSystem.writeText('cache/b.zip', '12');
+  library.zip.mockReturnValueOnce(new Promise(() => undefined));
+  const onProgress = jest.fn();
+
+  void archive.createArchive('cache/b.zip', {
+    sourceDirectories: ['cache/source'],
+    signal: controller.signal,
+    onProgress,
+  });
+  jest.runOnlyPendingTimers();
+
+  expect(onProgress.mock.calls).toEqual([[0.25]]);
+});
+
+test('stops polling the size when the archive fails', async () => {
+  jest.useFakeTimers();
+  await fileSystem.writeText('cache/source/a.jpg', '12345678');
+  library.zip.mockRejectedValueOnce(new Error('ERR_ZIP'));
+
+  await expect(
+    archive.createArchive('cache/b.zip', {
+      sourceDirectories: ['cache/source'],
+      signal: controller.signal,
+    })
+  ).rejects.toThrow('ERR_ZIP');
+
+  expect(jest.getTimerCount()).toBe(0);
 });
 
 test.each([

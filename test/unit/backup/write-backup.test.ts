@@ -29,6 +29,37 @@ test('a backup holds a manifest, one file per walk and both files of a photo', a
   );
 });
 
+test('the JSON files precede the photo directories, as Android requires', async () => {
+  const { bytes } = await createBackedUpInstall();
+
+  const names = Object.keys(unzipSync(bytes));
+
+  expect(names.map((name) => name.split('.').at(-1))).toEqual([
+    'json',
+    'json',
+    'jpg',
+    'jpg',
+  ]);
+});
+
+test.each(['.json', '.jpg'])(
+  "a backup fails when its archive lacks a walk's %s file",
+  async (extension) => {
+    const { source, walkId } = await createBackedUpInstall();
+    const { archive } = source.services;
+    const { listEntries } = archive;
+    jest
+      .spyOn(archive, 'listEntries')
+      .mockImplementation(async (path) =>
+        (await listEntries(path)).filter(
+          ({ name }) => !(name.startsWith(walkId) && name.endsWith(extension))
+        )
+      );
+
+    expect(await getBackupFailureCode(source)).toBe('backupFailed');
+  }
+);
+
 test('the manifest names the format, its version and the walks', async () => {
   const { bytes, walkId } = await createBackedUpInstall();
 

@@ -8,6 +8,7 @@ import { PHOTOS_DIRECTORY } from '@/features/photos/domain/photo-paths';
 import {
   FORMAT_NAME,
   FORMAT_VERSION,
+  getPhotoEntryNames,
   getWalkEntryName,
   type Manifest,
   MANIFEST_ENTRY_NAME,
@@ -103,7 +104,7 @@ async function compressFiles(context: TransferContext): Promise<FilePath> {
   await archive.createArchive(filePath, {
     sourceDirectories:
       photoDirectories.length > 0
-        ? [PHOTOS_DIRECTORY, STAGING_DIRECTORY]
+        ? [STAGING_DIRECTORY, PHOTOS_DIRECTORY]
         : [STAGING_DIRECTORY],
     signal,
     onProgress: (fraction) => reportProgress('compressing', fraction),
@@ -111,15 +112,39 @@ async function compressFiles(context: TransferContext): Promise<FilePath> {
   return filePath;
 }
 
+function listEntryNames(
+  walkId: string,
+  photos: readonly BackupPhoto[]
+): string[] {
+  const photoEntryNames = photos
+    .filter(({ originalMd5 }) => originalMd5 !== null)
+    .map(({ id }) => getPhotoEntryNames(walkId, id).original);
+  return [getWalkEntryName(walkId), ...photoEntryNames];
+}
+
+/** Throws when the archive exceeds a limit or lacks one of `entryNames`. */
+async function verifyArchive(
+  { archive }: TransferContext,
+  filePath: FilePath,
+  entryNames: readonly string[]
+): Promise<void> {
+  const { storedNames } = inspectEntries(await archive.listEntries(filePath));
+  const missingName = entryNames.find((name) => !storedNames.has(name));
+  if (missingName !== undefined) {
+    throw new Error(`"${filePath}" has no entry named "${missingName}"`);
+  }
+}
+
 /** Applies restore's schema and limits, so that restore accepts the result. */
 export async function writeBackup(
   context: TransferContext
 ): Promise<BackupSummary> {
-  const { archive, database, fileSystem, signal, reportProgress } = context;
+  const { database, fileSystem, signal, reportProgress } = context;
   const walkIds = await requireValue(database.read(listWalkIds));
   const requiredBytes = await estimateRequiredBytes(context, walkIds);
   await requireFreeBytes(context, requiredBytes, 'backupStorageFull');
 
+  const entryNames: string[] = [];
   let photoCount = 0;
   let missingPhotoCount = 0;
   for (const [index, walkId] of walkIds.entries()) {
@@ -127,6 +152,7 @@ export async function writeBackup(
     const photos = await stageWalk(context, walkId, (fraction) =>
       reportProgress('collecting', (index + fraction) / walkIds.length)
     );
+    entryNames.push(...listEntryNames(walkId, photos));
     for (const { originalMd5 } of photos) {
       if (originalMd5 === null) missingPhotoCount += 1;
       else photoCount += 1;
@@ -136,7 +162,7 @@ export async function writeBackup(
 
   const filePath = await compressFiles(context);
   await fileSystem.deletePath(STAGING_DIRECTORY);
-  inspectEntries(await archive.listEntries(filePath));
+  await verifyArchive(context, filePath, entryNames);
   throwIfAborted(signal);
   return {
     filePath,

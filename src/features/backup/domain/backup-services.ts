@@ -8,14 +8,18 @@ export interface ArchiveEntry {
   readonly isEncrypted: boolean;
 }
 
-export interface ArchiveTask {
+interface ArchiveTask {
   readonly signal: AbortSignal;
   /** Receives a value from 0 to 1, which may decrease. */
   readonly onProgress?: (fraction: number) => void;
 }
 
-export interface CreateArchiveOptions extends ArchiveTask {
-  /** The contents of each directory become top-level entries. */
+interface CreateArchiveOptions extends ArchiveTask {
+  /**
+   * The contents of each directory become top-level entries. Files must come
+   * before subdirectories: once Android has added a subdirectory, it prefixes
+   * the files of later sources with the name of their directory.
+   */
   readonly sourceDirectories: readonly FilePath[];
 }
 

@@ -87,3 +87,9 @@ test.each([TARGET, 'documents/test'])('deletes %s', async (path) => {
 test('ignores the deletion of a missing path', async () => {
   await expect(fileSystem.deletePath(TARGET)).resolves.toBeUndefined();
 });
+
+test('percent-encodes the characters that are illegal in a URI path', () => {
+  expect(fileSystem.getUri('cache/backup [1]|^/a.json')).toMatch(
+    /\/backup%20%5B1%5D%7C%5E\/a\.json$/
+  );
+});

@@ -2,10 +2,16 @@ import { Directory, File, Paths } from 'expo-file-system';
 
 import type { FilePath, FileSystem } from '../files/file-system';
 
+/** `Paths.join` leaves these unencoded, and Android's URI parser rejects them. */
+const ILLEGAL_URI_CHARACTERS = /[[\]|^]/g;
+
 function getUri(path: FilePath): string {
   const [rootName, ...segments] = path.split('/');
   const root = rootName === 'documents' ? Paths.document : Paths.cache;
-  return Paths.join(root, ...segments);
+  return Paths.join(root, ...segments).replace(
+    ILLEGAL_URI_CHARACTERS,
+    encodeURIComponent
+  );
 }
 
 function getFile(path: FilePath): File {

@@ -38,8 +38,8 @@ export const backup = {
   nothingNewMessage:
     'Every walk in this backup is already on this phone. Nothing was changed.',
   metrics: {
-    walks: 'Walks',
-    photos: 'Photos',
+    formatWalks: (count: number): string => (count === 1 ? 'Walk' : 'Walks'),
+    formatPhotos: (count: number): string => (count === 1 ? 'Photo' : 'Photos'),
     size: 'Size',
     existingWalks: 'Already here',
   },

@@ -2,7 +2,7 @@ export const settings = {
   title: 'Settings',
   notifications: {
     title: 'Walk alerts',
-    detail: 'Notify me of arrivals, missed stamps and long pauses',
+    detail: 'Arrivals, missed stamps and long pauses',
     blocked:
       'Your phone is blocking these alerts. Turn on Notifications below. You still collect every stamp.',
   },
@@ -69,7 +69,7 @@ export const settings = {
       route: {
         title: 'Follow the streets',
         detail:
-          'The line to the next station is straight. It knows nothing of tracks, rivers or crossings.',
+          'The line to the next station is straight. It ignores railways, rivers and crossings.',
       },
       gps: {
         title: 'GPS can be a little off',

@@ -34,8 +34,8 @@ export const backup: typeof english = {
   nothingNewMessage:
     'このバックアップの記録は、すべてこの端末にあります。データは変更されていません。',
   metrics: {
-    walks: '記録',
-    photos: '写真',
+    formatWalks: () => '記録',
+    formatPhotos: () => '写真',
     size: 'サイズ',
     existingWalks: '保存済み',
   },

@@ -13,7 +13,7 @@ export const settings: typeof english = {
     '記録はこの端末にだけ保存されています。機種変更や故障に備えて、バックアップしておきましょう。',
   permissionsTitle: 'アクセス許可',
   permissions: {
-    location: { title: '位置情報', purpose: '軌跡の記録と駅への到着判定' },
+    location: { title: '位置情報', purpose: '軌跡の記録と到着の判定' },
     motion: { title: 'モーション', purpose: '歩数と距離の計測' },
     notifications: { title: '通知', purpose: '画面オフ中の到着のお知らせ' },
     camera: { title: 'カメラ', purpose: 'ウォーク中の写真撮影' },

@@ -36,12 +36,12 @@ export function BackupMetrics({
     <>
       <View style={styles.panel}>
         <Metric
-          label={metrics.walks}
+          label={metrics.formatWalks(walkCount)}
           value={formatCount(walkCount)}
           style={styles.metric}
         />
         <Metric
-          label={metrics.photos}
+          label={metrics.formatPhotos(photoCount)}
           value={formatCount(photoCount)}
           style={styles.metric}
         />
@@ -74,12 +74,12 @@ export function RestoreMetrics({
   return (
     <View style={styles.panel}>
       <Metric
-        label={metrics.walks}
+        label={metrics.formatWalks(addedWalkCount)}
         value={formatCount(addedWalkCount)}
         style={styles.metric}
       />
       <Metric
-        label={metrics.photos}
+        label={metrics.formatPhotos(addedPhotoCount)}
         value={formatCount(addedPhotoCount)}
         style={styles.metric}
       />

@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -19,6 +20,9 @@ export function TransferProgress({
   const { backup } = useTranslation().text;
   const label =
     status === 'cancelling' ? backup.cancelling : backup.phases[phase];
+  // A locked screen suspends the transfer. On Android, deactivation rejects
+  // once the activity is destroyed.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   return (
     <View

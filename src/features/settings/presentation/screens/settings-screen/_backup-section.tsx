@@ -3,6 +3,7 @@ import Upload from 'lucide-react-native/icons/upload';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { ListRow } from '@/core/components/list-row';
 import { SectionHeader } from '@/core/components/section-header';
 import { Text } from '@/core/components/text';
 import { useTranslation } from '@/core/i18n/translation-context';
@@ -45,13 +46,21 @@ export function BackupSection(): ReactNode {
         <InlineNote message={text.backup.unavailableWhileRecording} />
       )}
       <RowGroup>
-        <ActionRow
-          icon={Upload}
-          title={text.backup.backUp}
-          detail={isEmpty ? text.backup.noWalks : text.backup.backUpDetail}
-          isDisabled={isRecording || isEmpty}
-          onPress={backup.runAction}
-        />
+        {isEmpty ? (
+          <ListRow
+            icon={Upload}
+            title={text.backup.backUp}
+            detail={text.backup.noWalks}
+          />
+        ) : (
+          <ActionRow
+            icon={Upload}
+            title={text.backup.backUp}
+            detail={text.backup.backUpDetail}
+            isDisabled={isRecording}
+            onPress={backup.runAction}
+          />
+        )}
         <ActionRow
           icon={Download}
           title={text.backup.restore}

@@ -19,20 +19,16 @@ function loadMap(extra) {
 
 const platform = Platform.OS;
 
-describe('deviceViews', () => {
-  it('uses the Google map when this platform has a key', () => {
-    expect(loadMap({ hasGoogleMapsKey: { [platform]: true } })).toBe(
-      'GoogleMap'
-    );
-  });
+test('uses the Google map when this platform has a key', () => {
+  expect(loadMap({ hasGoogleMapsKey: { [platform]: true } })).toBe('GoogleMap');
+});
 
-  it('uses the grid map when only the other platform has a key', () => {
-    const hasGoogleMapsKey = { ios: true, android: true, [platform]: false };
+test('uses the grid map when only the other platform has a key', () => {
+  const hasGoogleMapsKey = { ios: true, android: true, [platform]: false };
 
-    expect(loadMap({ hasGoogleMapsKey })).toBe('GridMap');
-  });
+  expect(loadMap({ hasGoogleMapsKey })).toBe('GridMap');
+});
 
-  it('uses the grid map when the config has no extra', () => {
-    expect(loadMap(undefined)).toBe('GridMap');
-  });
+test('uses the grid map when the config has no extra', () => {
+  expect(loadMap(undefined)).toBe('GridMap');
 });

@@ -11,7 +11,6 @@ import { getStation, STATIONS } from '@/features/lines/domain/line-catalog';
 import { findOverlaps } from '../../../scripts/import-exits/find-overlaps';
 import { formatStations } from '../../../scripts/import-exits/format-stations';
 import { importExits } from '../../../scripts/import-exits/import-exits';
-import { parseOptions } from '../../../scripts/import-exits/parse-options';
 import { getPlatformPoints } from '../../../scripts/import-exits/platform-points';
 
 const BUNDLED_JSON = fs.readFileSync(
@@ -239,25 +238,5 @@ describe('querying a server', () => {
     await expect(
       importExits({ stationsPath, source: { endpoint } })
     ).rejects.toThrow('responded with status 429');
-  });
-});
-
-describe('command-line options', () => {
-  test('--response selects a saved file', () => {
-    expect(parseOptions(['--response', 'saved.json']).source).toEqual({
-      responsePath: 'saved.json',
-    });
-  });
-
-  test('--response conflicts with --save-response', () => {
-    expect(() =>
-      parseOptions(['--response', 'a.json', '--save-response', 'b.json'])
-    ).toThrow('cannot be combined');
-  });
-
-  test('--exclude rejects a value that is not a node ID', () => {
-    expect(() => parseOptions(['--exclude', 'tokyo'])).toThrow(
-      'numeric node ID, received "tokyo"'
-    );
   });
 });

@@ -2,7 +2,7 @@ export const settings = {
   title: 'Settings',
   notifications: {
     title: 'Walk alerts',
-    detail: 'Arrivals, missed stamps and long pauses',
+    detail: 'Notify me of arrivals, missed stamps and long pauses',
     blocked:
       'Your phone is blocking these alerts. Turn on Notifications below. You still collect every stamp.',
   },
@@ -44,7 +44,7 @@ export const settings = {
   },
   songAccess: {
     purpose: 'Saves the song with a photo. Needs notification access',
-    title: 'Android calls this notification access',
+    title: 'Allow notification access?',
     message:
       'To see which song is playing, Ekiwa needs notification access. Android will warn that this lets an app read all your notifications.\n\nEkiwa reads none of them. It asks your music player for the title and artist, and they stay on this phone. Photos work without it.',
     decline: 'Not now',

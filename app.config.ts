@@ -47,7 +47,8 @@ const config: ExpoConfig = {
     './plugins/with-minimal-capabilities.ts',
     './plugins/with-blocked-permissions.ts',
     './plugins/with-data-extraction-rules.ts',
-    'expo-router',
+    // The generated route list at /_sitemap would be reachable in a release.
+    ['expo-router', { sitemap: false }],
     [
       'expo-font',
       {

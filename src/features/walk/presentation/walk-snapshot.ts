@@ -7,8 +7,6 @@ import {
 
 import { listArrivals } from '../data/arrival-table';
 import { listTrackPoints } from '../data/track-point-table';
-import { mapWalkRow, WALK_COLUMNS, type WalkRow } from '../data/walk-row';
-import { findCurrentWalk } from '../data/walk-table';
 import { type Arrival, getArrivalCount, type Walk } from '../domain/walk';
 
 /** `arrivals`, `track` and the stamped IDs keep their identity until they change. */
@@ -22,19 +20,6 @@ export interface WalkSnapshot {
 
 export function hasUnshownArrivals(walk: Walk): boolean {
   return walk.shownArrivalCount < getArrivalCount(walk);
-}
-
-/** The walk in progress, or else the one that started last. */
-export async function findLatestWalk(
-  connection: SqlConnection
-): Promise<Walk | null> {
-  const currentWalk = await findCurrentWalk(connection);
-  if (currentWalk !== null) return currentWalk;
-  const [row] = await connection.getAllAsync<WalkRow>(
-    `SELECT ${WALK_COLUMNS} FROM walks ORDER BY started_at_ms DESC LIMIT 1`,
-    []
-  );
-  return row ? mapWalkRow(row) : null;
 }
 
 function isReusable(snapshot: WalkSnapshot, walk: Walk): boolean {

@@ -5,6 +5,7 @@ import type { CoreDependencies } from '@/core/core-dependencies';
 import type { SqlConnection } from '@/core/database/sql-connection';
 import type { Failure } from '@/core/errors/failure';
 
+import { findLatestWalk } from '../data/latest-walk';
 import {
   type CurrentWalk,
   getArrivalCount,
@@ -13,7 +14,6 @@ import {
 } from '../domain/walk';
 import type { Recorder } from '../recording/recorder';
 import {
-  findLatestWalk,
   hasUnshownArrivals,
   readWalkSnapshot,
   type WalkSnapshot,
@@ -22,15 +22,15 @@ import {
 export type WalkStoreState =
   | { readonly status: 'loading' }
   | { readonly status: 'failed'; readonly failure: Failure }
-  /** `endedWalkId` is the walk that this store held until it ended. */
+  /** `endedWalkId` is the walk that was loaded until it ended. */
   | { readonly status: 'empty'; readonly endedWalkId: string | null }
   /** The walk in progress, or an ended one with arrivals not yet shown. */
   | ({ readonly status: 'loaded' } & WalkSnapshot);
 
 export interface WalkStore extends StoreApi<WalkStoreState> {
-  /** Catches up with the database. Calls made while one is waiting share it. */
+  /** Catches up with the database. Calls made while one is queued share it. */
   readonly refreshWalk: () => Promise<void>;
-  /** Takes effect at once, so that a failed write cannot hold an overlay open. */
+  /** Takes effect at once, so that a failed write cannot keep an overlay open. */
   readonly markArrivalsShown: (walk: Walk) => void;
 }
 
@@ -49,8 +49,8 @@ export function createWalkStore(
   const { showFailure } = noticeStore.getState();
   const enqueueTask = createTaskQueue();
   const shownArrivalCounts = new Map<string, number>();
-  let waitingRefresh: Promise<void> | null = null;
-  let heldWalkId: string | null = null;
+  let queuedRefresh: Promise<void> | null = null;
+  let lastLoadedWalkId: string | null = null;
 
   function applyShownArrivalCount(walk: Walk): Walk {
     const shownArrivalCount = Math.max(
@@ -60,7 +60,7 @@ export function createWalkStore(
     return { ...walk, shownArrivalCount };
   }
 
-  function isHeld(walk: Walk): boolean {
+  function shouldLoadWalk(walk: Walk): boolean {
     return (
       isCurrentWalk(walk) || hasUnshownArrivals(applyShownArrivalCount(walk))
     );
@@ -68,9 +68,9 @@ export function createWalkStore(
 
   function publishSnapshot(snapshot: WalkSnapshot): void {
     const walk = applyShownArrivalCount(snapshot.walk);
-    heldWalkId = walk.id;
+    lastLoadedWalkId = walk.id;
     store.setState(
-      isHeld(walk)
+      shouldLoadWalk(walk)
         ? { ...snapshot, status: 'loaded', walk }
         : { status: 'empty', endedWalkId: walk.id },
       true
@@ -79,12 +79,13 @@ export function createWalkStore(
 
   async function synchronizeState(connection: SqlConnection): Promise<void> {
     const walk = await findLatestWalk(connection);
-    if (walk !== null && isHeld(walk)) {
+    if (walk !== null && shouldLoadWalk(walk)) {
       const state = store.getState();
       const snapshot = state.status === 'loaded' ? state : null;
       publishSnapshot(await readWalkSnapshot(connection, walk, snapshot));
     } else {
-      const endedWalkId = walk?.id === heldWalkId ? heldWalkId : null;
+      const endedWalkId =
+        walk?.id === lastLoadedWalkId ? lastLoadedWalkId : null;
       store.setState({ status: 'empty', endedWalkId }, true);
     }
   }
@@ -98,8 +99,8 @@ export function createWalkStore(
   return {
     ...store,
     refreshWalk: () =>
-      (waitingRefresh ??= enqueueTask(async () => {
-        waitingRefresh = null;
+      (queuedRefresh ??= enqueueTask(async () => {
+        queuedRefresh = null;
         await database.read(synchronizeState).orTee(reportFailure);
       })),
     markArrivalsShown: (walk) => {

@@ -17,7 +17,7 @@ export function RootLayout(): ReactNode {
   }, [background]);
 
   return (
-    <>
+    <NoticeHost>
       <Stack
         screenOptions={{
           animation: isMotionReduced ? 'fade' : 'default',
@@ -25,7 +25,6 @@ export function RootLayout(): ReactNode {
           headerShown: false,
         }}
       />
-      <NoticeHost />
-    </>
+    </NoticeHost>
   );
 }

@@ -9,3 +9,8 @@ jest.mock('react-native-reanimated/mock', () =>
 jest.mock('@gorhom/bottom-sheet', () =>
   jest.requireActual('@gorhom/bottom-sheet/src')
 );
+
+// The test renderer has no native handles, and the sheet warns about a null one.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({
+  findNodeHandle: () => 1,
+}));

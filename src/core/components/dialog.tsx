@@ -8,7 +8,7 @@ import { radii, spacing } from '../theme/tokens';
 import { Button, type ButtonProps } from './button';
 import { FadeIn } from './fade-in';
 import { Icon } from './icon';
-import { Overlay } from './overlay';
+import { ScreenOverlay } from './screen-overlay';
 import { Scrim } from './scrim';
 import { Text } from './text';
 
@@ -39,7 +39,7 @@ export function Dialog({
   const { top, bottom } = useContentInsets();
 
   return (
-    <Overlay label={title} onClose={onClose}>
+    <ScreenOverlay label={title} onClose={onClose}>
       <Scrim onPress={isBlocking ? undefined : onClose} />
       <View style={[styles.frame, { paddingTop: top, paddingBottom: bottom }]}>
         <FadeIn style={styles.card}>
@@ -64,7 +64,7 @@ export function Dialog({
           </ScrollView>
         </FadeIn>
       </View>
-    </Overlay>
+    </ScreenOverlay>
   );
 }
 

@@ -1,18 +1,23 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTranslation } from '../i18n/translation-context';
 import { useNoticeStore } from '../react/core-context';
+import { createRequiredContext } from '../react/create-required-context';
 import { useContentInsets } from '../react/use-content-insets';
 import { spacing } from '../theme/tokens';
 import { Banner } from './banner';
 
 const CONFIRMATION_TIMEOUT_MS = 4000;
 
-/** Shows the one in-app notice. A failure stays until it is dismissed. */
-export function NoticeHost(): ReactNode {
+const [OverlayCountContext, useSetOverlayCount] = createRequiredContext<
+  (update: (overlayCount: number) => number) => void
+>('OverlayCountContext');
+
+/** A failure stays until it is dismissed. */
+function NoticeBanner(): ReactNode {
   const { text } = useTranslation();
   const insets = useContentInsets();
   const notice = useNoticeStore((state) => state.notice);
@@ -43,6 +48,33 @@ export function NoticeHost(): ReactNode {
       )}
     </View>
   );
+}
+
+/** Shows the one in-app notice above `children`, unless an overlay shows it. */
+export function NoticeHost({
+  children,
+}: {
+  readonly children: ReactNode;
+}): ReactNode {
+  const [overlayCount, setOverlayCount] = useState(0);
+  return (
+    <OverlayCountContext value={setOverlayCount}>
+      {children}
+      {overlayCount === 0 && <NoticeBanner />}
+    </OverlayCountContext>
+  );
+}
+
+/** Shows the notice instead of `NoticeHost` while it is mounted. */
+export function OverlayNoticeHost(): ReactNode {
+  const setOverlayCount = useSetOverlayCount();
+
+  useEffect(() => {
+    setOverlayCount((count) => count + 1);
+    return () => setOverlayCount((count) => count - 1);
+  }, [setOverlayCount]);
+
+  return <NoticeBanner />;
 }
 
 const styles = StyleSheet.create({

@@ -30,8 +30,9 @@ export function SectionHeader({
 const styles = StyleSheet.create({
   header: {
     alignItems: 'baseline',
+    columnGap: spacing.medium,
     flexDirection: 'row',
-    gap: spacing.medium,
+    flexWrap: 'wrap',
     justifyContent: 'space-between',
     paddingBottom: spacing.medium,
     paddingTop: spacing.section,

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { useContentInsets } from '../react/use-content-insets';
 import { createThemedStyles } from '../theme/create-themed-styles';
 import { radii, spacing } from '../theme/tokens';
 import { Button, type ButtonProps } from './button';
@@ -23,8 +24,15 @@ export function StateMessage({
   actions = [],
 }: StateMessageProps): ReactNode {
   const styles = useStyles();
+  const { top, bottom } = useContentInsets();
+
   return (
-    <ScrollView contentContainerStyle={styles.content}>
+    <ScrollView
+      contentContainerStyle={[
+        styles.content,
+        { paddingTop: top, paddingBottom: bottom },
+      ]}
+    >
       <View style={styles.badge}>
         <Icon icon={icon} size="xLarge" color="accent" />
       </View>
@@ -49,7 +57,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexGrow: 1,
     gap: spacing.small,
     justifyContent: 'center',
-    padding: spacing.section,
+    paddingHorizontal: spacing.section,
   },
   badge: {
     backgroundColor: colors.selection,

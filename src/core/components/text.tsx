@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode, use } from 'react';
 import {
   Text as NativeText,
   type TextProps as NativeTextProps,
@@ -7,7 +7,12 @@ import {
 
 import type { ColorName } from '../theme/theme';
 import { useTheme } from '../theme/theme-scope';
-import { FONT_FAMILY, MAX_FONT_SCALE, typography } from '../theme/tokens';
+import {
+  FONT_FAMILY,
+  MAX_FONT_SCALE,
+  maxHeadingScales,
+  typography,
+} from '../theme/tokens';
 
 export type TextVariant = keyof typeof typography;
 
@@ -20,6 +25,9 @@ export interface TextProps extends NativeTextProps {
   /** Keeps the text on one line and shrinks it to fit. */
   readonly isSingleLine?: boolean;
 }
+
+/** Caps the system's text size for a subtree that has little room to grow. */
+export const FontScaleLimit = createContext<number>(MAX_FONT_SCALE);
 
 const SINGLE_LINE_PROPS = {
   numberOfLines: 1,
@@ -37,9 +45,14 @@ export function Text({
   ...textProps
 }: TextProps): ReactNode {
   const { colors } = useTheme();
+  const maxFontScale = Math.min(
+    use(FontScaleLimit),
+    maxHeadingScales[variant] ?? MAX_FONT_SCALE
+  );
+
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScale}
       {...(isSingleLine && SINGLE_LINE_PROPS)}
       {...textProps}
       style={[

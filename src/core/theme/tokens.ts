@@ -159,6 +159,17 @@ export const typography = {
 
 export const MAX_FONT_SCALE = 2;
 
+/** As in both platforms' own type scales, larger styles grow less. */
+export const maxHeadingScales: Partial<
+  Record<keyof typeof typography, number>
+> = {
+  displayLarge: 1.15,
+  headingXLarge: 1.3,
+  headingLarge: 1.4,
+  headingMedium: 1.65,
+  headingSmall: 1.75,
+};
+
 export const spacing = {
   xxSmall: 2,
   xSmall: 4,

@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import {
   ScrollView,
@@ -8,7 +9,7 @@ import {
 
 import { Button, type ButtonProps } from '@/core/components/button';
 import { FadeIn } from '@/core/components/fade-in';
-import { Overlay } from '@/core/components/overlay';
+import { ScreenOverlay } from '@/core/components/screen-overlay';
 import { Scrim } from '@/core/components/scrim';
 import { useContentInsets } from '@/core/react/use-content-insets';
 import { ThemeScope } from '@/core/theme/theme-scope';
@@ -43,7 +44,8 @@ export function TicketOverlay({
 }: TicketOverlayProps): ReactNode {
   const { top, bottom } = useContentInsets();
   return (
-    <Overlay label={label} onClose={action.onPress}>
+    <ScreenOverlay label={label} onClose={action.onPress}>
+      <StatusBar style="light" />
       <Scrim color="scrimStrong" />
       <ThemeScope scheme="paper">
         <FadeIn
@@ -57,7 +59,7 @@ export function TicketOverlay({
           </View>
         </FadeIn>
       </ThemeScope>
-    </Overlay>
+    </ScreenOverlay>
   );
 }
 

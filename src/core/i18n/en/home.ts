@@ -30,4 +30,6 @@ export const home = {
     'Every stamp you earn on this line is kept here. Reach your next station to collect the first ones.',
   formatCollectedCaption: (firstDate: string, count: number): string =>
     `${firstDate} · ×${count}`,
+  formatFirstCollected: (caption: string): string =>
+    `First collected ${caption}`,
 };

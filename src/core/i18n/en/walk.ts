@@ -67,9 +67,8 @@ export const walk = {
     distance: 'Distance',
     steps: 'Steps',
     recenter: 'Recentre the map',
-    progress: 'Progress',
     formatProgressLabel: (stampFraction: string): string =>
-      `Stamps ${stampFraction}, Progress`,
+      `${stampFraction} Stamps, see your progress`,
     walkingHint: 'Don’t operate while walking',
     camera: 'Camera',
     stamps: 'Stamps',
@@ -127,7 +126,7 @@ export const walk = {
     },
     permissionMissing: {
       title: 'Location is off for Ekiwa',
-      message: 'Your track and stamps aren’t recorded until you allow it.',
+      message: 'Allow it to record your track and stamps.',
     },
     approximateLocation: {
       title: 'Precise location is off',
@@ -135,7 +134,7 @@ export const walk = {
     },
     servicesDisabled: {
       title: 'Location services are off',
-      message: 'Your track and stamps aren’t recorded until you turn them on.',
+      message: 'Turn them on to record your track and stamps.',
     },
   },
   segmentHints: {

@@ -13,7 +13,7 @@ export const common: typeof english = {
   unknownValue: '—',
   loadFailedTitle: '表示できませんでした',
   notFoundTitle: 'ページが見つかりません',
-  notFoundMessage: 'リンクが古いようです。記録はホームから開けます。',
+  notFoundMessage: 'リンクが古いようです。\n記録はホームから開けます。',
   recoveryTitle: '画面を表示できませんでした',
   recoveryMessage:
     'スタンプは保存されています。ウォーク中の場合、記録も続いています。',

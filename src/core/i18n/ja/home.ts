@@ -28,4 +28,5 @@ export const home: typeof english = {
   collectionEmptyMessage:
     'この路線で集めたスタンプがここに並びます。まずは、となりの駅まで歩いてみましょう。',
   formatCollectedCaption: (firstDate, count) => `${firstDate}・${count}回`,
+  formatFirstCollected: (caption) => `初獲得 ${caption}`,
 };

@@ -19,6 +19,6 @@ export const stamps: typeof english = {
   loopClosedTitle: '一周達成！',
   formatBackAt: (stationName) => `${stationName}にゴール`,
   formatLoopClosedMessage: (lineName) =>
-    `${lineName}をぐるりと歩き切りました。おつかれさまでした。`,
+    `${lineName}をぐるりと歩き切りました。\nおつかれさまでした。`,
   seeResult: '記録を見る',
 };

@@ -1,7 +1,7 @@
 import type { walk as english } from '../en/walk';
 
 export const walk: typeof english = {
-  noWalkTitle: '進行中のウォークはありません',
+  noWalkTitle: 'ウォーク中ではありません',
   noWalkMessage: 'スタートする駅を選んで、最初のスタンプを押しましょう。',
   startWalk: 'ウォークを始める',
   stampBookTitle: 'スタンプ帳',
@@ -68,9 +68,8 @@ export const walk: typeof english = {
     distance: '距離',
     steps: '歩数',
     recenter: '現在地に戻る',
-    progress: '途中経過',
     formatProgressLabel: (stampFraction) =>
-      `スタンプ ${stampFraction}、途中経過`,
+      `${stampFraction} スタンプ、途中経過を見る`,
     walkingHint: '歩きながらの操作はやめましょう',
     camera: 'カメラ',
     stamps: 'スタンプ',
@@ -84,13 +83,13 @@ export const walk: typeof english = {
     offline: 'オフライン',
     goal: 'ゴール',
     formatBandLabel: (previous, following) =>
-      `前の駅は${previous}、その次は${following}`,
+      `前の駅は${previous}、次の駅の先は${following}`,
     approximate: '約',
     remainingPrefix: 'あと ',
     remainingSuffix: '',
     minutesUnit: '分',
     formatEta: (time) => `${time}着`,
-    formatLoopRemaining: (distance) => `一周まで ${distance}`,
+    formatLoopRemaining: (distance) => `ゴールまで ${distance}`,
     formatForecast: (time) => `${time}ごろゴール`,
     formatNext: (station, distance) => `次は${station}、${distance}`,
     formatReturn: (station, distance) => `ゴールの${station}まで ${distance}`,
@@ -106,8 +105,8 @@ export const walk: typeof english = {
   healthLabels: {
     paused: '一時停止中',
     searching: 'GPS測位中',
-    weakSignal: 'GPS弱',
-    noSignal: 'GPSなし',
+    weakSignal: 'GPS微弱',
+    noSignal: 'GPS圏外',
     permissionMissing: '記録停止中',
     approximateLocation: '記録停止中',
     servicesDisabled: '記録停止中',
@@ -115,16 +114,15 @@ export const walk: typeof english = {
   healthProblems: {
     weakSignal: {
       title: 'GPSが弱く、スタンプを押せません',
-      message: '高いビルや屋根の下から離れてみてください。',
+      message: '高いビルや屋根から離れてください。',
     },
     noSignal: {
       title: 'GPSを受信できません',
-      message:
-        '空の見える場所へ移動してください。直らないときは省電力モードをオフにしてください。',
+      message: '空の見える場所へ移動するか、省電力モードをオフにしてください。',
     },
     permissionMissing: {
       title: '位置情報が許可されていません',
-      message: '許可するまで、ルートとスタンプは記録されません。',
+      message: '許可するまで、軌跡とスタンプは記録されません。',
     },
     approximateLocation: {
       title: '正確な位置情報がオフです',
@@ -132,7 +130,7 @@ export const walk: typeof english = {
     },
     servicesDisabled: {
       title: '端末の位置情報がオフです',
-      message: 'オンにするまで、ルートとスタンプは記録されません。',
+      message: 'オンにするまで、軌跡とスタンプは記録されません。',
     },
   },
   segmentHints: {
@@ -173,9 +171,9 @@ export const walk: typeof english = {
     formatGoBack: (station) => `${station}へ戻る`,
   },
   gap: {
-    title: '歩いていましたか？休憩でしたか？',
+    title: 'この間、歩いていましたか？',
     formatMessage: (start, end) =>
-      `${start}から${end}までの記録がありません。休憩は一時停止として扱います。`,
+      `${start}から${end}までの記録がありません。\n休憩は一時停止として扱います。`,
     walking: '歩いていた',
     resting: '休憩していた',
   },

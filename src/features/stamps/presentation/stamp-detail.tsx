@@ -12,15 +12,24 @@ import { TicketOverlay, useArtworkSize } from './ticket/ticket-overlay';
 
 interface StampDetailProps {
   readonly slot: StampSlot;
+  readonly formatCaption?: (caption: string) => string;
   readonly onClose: () => void;
 }
 
 /** An uncollected stamp shows only its frame, so the artwork stays a surprise. */
-export function StampDetail({ slot, onClose }: StampDetailProps): ReactNode {
+export function StampDetail({
+  slot,
+  formatCaption,
+  onClose,
+}: StampDetailProps): ReactNode {
   const { text, getName, getAlternateName } = useTranslation();
   const size = useArtworkSize();
   const { station } = slot;
   const isCollected = slot.status === 'collected';
+  const caption =
+    slot.caption === undefined
+      ? text.stamps.notCollected
+      : (formatCaption ?? text.stamps.formatArrivedAt)(slot.caption);
   const Artwork = isCollected ? StampImage : StampOutline;
 
   return (
@@ -29,7 +38,7 @@ export function StampDetail({ slot, onClose }: StampDetailProps): ReactNode {
       action={{ label: text.common.close, onPress: onClose }}
     >
       <TicketCard
-        caption={slot.caption ?? text.stamps.notCollected}
+        caption={caption}
         title={getName(station)}
         subtitle={getAlternateName(station)}
         artwork={<Artwork station={station} size={size} />}

@@ -7,7 +7,7 @@ import { Text, type TextVariant } from '@/core/components/text';
 import type { ColorName } from '@/core/theme/theme';
 import { spacing } from '@/core/theme/tokens';
 
-interface IconLabelProps {
+export interface IconLabelProps {
   readonly icon: LucideIcon;
   readonly label: string;
   readonly color?: ColorName;

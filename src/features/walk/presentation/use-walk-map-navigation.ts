@@ -16,7 +16,7 @@ export function useWalkMapNavigation(): void {
   const { notifier } = useWalkDependencies();
   const navigationRef = useNavigationContainerRef();
   const isHomeVisible = usePathname() === '/';
-  const hasEndedUnseen = useWalkStore(
+  const isEndedWalkLoaded = useWalkStore(
     (state) => state.status === 'loaded' && !isInProgress(state.walk)
   );
 
@@ -42,13 +42,14 @@ export function useWalkMapNavigation(): void {
   );
 
   useEffect(() => {
-    if (isHomeVisible && hasEndedUnseen) router.navigate(paths.walkMap);
-  }, [hasEndedUnseen, isHomeVisible]);
+    if (isHomeVisible && isEndedWalkLoaded) router.navigate(paths.walkMap);
+  }, [isEndedWalkLoaded, isHomeVisible]);
 
   // Once for each question, so that Home stays reachable without an answer.
   useEffect(() => {
-    if (gapStartMs === undefined || gapStartMs === handledGapStartMs.current)
+    if (gapStartMs === undefined || gapStartMs === handledGapStartMs.current) {
       return;
+    }
     handledGapStartMs.current = gapStartMs;
     if (isHomeVisible) router.navigate(paths.walkMap);
   }, [gapStartMs, isHomeVisible]);

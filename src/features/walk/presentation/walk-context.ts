@@ -21,7 +21,7 @@ export function useCurrentWalk(): CurrentWalk | null {
   return useWalkStore(selectCurrentWalk);
 }
 
-/** The way to the next station. Null when no walk is in progress. */
+/** The route to the next station. Null when no walk is in progress. */
 export function useRouteGuidance(): RouteGuidance | null {
   const { routeTracker } = useWalkDependencies();
   const stationId = useWalkStore(

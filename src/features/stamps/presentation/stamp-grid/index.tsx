@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { FontScaleLimit } from '@/core/components/text';
 import { useLayoutSize } from '@/core/react/use-layout-size';
 import { spacing } from '@/core/theme/tokens';
 
@@ -10,31 +11,47 @@ import { StampCell } from './_stamp-cell';
 
 const COLUMN_COUNT = 3;
 const DEFAULT_STAMP_SIZE = 96;
+/** Three names share one row. The opened stamp repeats them at full size. */
+const MAX_CELL_FONT_SCALE = 1.3;
+
+interface StampGridProps {
+  readonly slots: readonly StampSlot[];
+  /** Expands a caption for the opened stamp. The default takes an arrival time. */
+  readonly formatDetailCaption?: (caption: string) => string;
+}
 
 /** Three columns on paper. A tap opens the stamp large. */
 export function StampGrid({
   slots,
-}: {
-  readonly slots: readonly StampSlot[];
-}): ReactNode {
+  formatDetailCaption,
+}: StampGridProps): ReactNode {
   const [{ width }, handleLayout] = useLayoutSize();
-  const [openedSlot, setOpenedSlot] = useState<StampSlot | null>(null);
+  const [openedStationId, setOpenedStationId] = useState<string | null>(null);
+  const openedSlot = slots.find(
+    ({ station }) => station.id === openedStationId
+  );
   const stampSize =
     width > 0 ? width / COLUMN_COUNT - spacing.medium : DEFAULT_STAMP_SIZE;
 
   return (
     <View style={styles.grid} onLayout={handleLayout}>
-      {slots.map((slot) => (
-        <View key={slot.station.id} style={styles.cell}>
-          <StampCell
-            slot={slot}
-            stampSize={stampSize}
-            onPress={() => setOpenedSlot(slot)}
-          />
-        </View>
-      ))}
+      <FontScaleLimit value={MAX_CELL_FONT_SCALE}>
+        {slots.map((slot) => (
+          <View key={slot.station.id} style={styles.cell}>
+            <StampCell
+              slot={slot}
+              stampSize={stampSize}
+              onPress={() => setOpenedStationId(slot.station.id)}
+            />
+          </View>
+        ))}
+      </FontScaleLimit>
       {openedSlot && (
-        <StampDetail slot={openedSlot} onClose={() => setOpenedSlot(null)} />
+        <StampDetail
+          slot={openedSlot}
+          formatCaption={formatDetailCaption}
+          onClose={() => setOpenedStationId(null)}
+        />
       )}
     </View>
   );
@@ -43,5 +60,5 @@ export function StampGrid({
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.large },
   // Rounded down, so that three cells never exceed the row.
-  cell: { width: '33.33%' },
+  cell: { paddingHorizontal: spacing.xxSmall, width: '33.33%' },
 });

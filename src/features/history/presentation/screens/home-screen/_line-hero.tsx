@@ -44,6 +44,8 @@ const LABEL_INSETS: Record<LineId, { x: number; y: number }> = {
 };
 const STROKE_WIDTHS = { large: 13, small: 10 };
 const MIN_LARGE_HEIGHT = 400;
+/** A smaller loop has no room for labels or the caption. */
+const MIN_LABELED_HEIGHT = 270;
 
 interface LineHeroProps {
   readonly lineId: LineId;
@@ -55,6 +57,7 @@ export function LineHero({ lineId, height }: LineHeroProps): ReactNode {
   const { width } = useWindowDimensions();
   const line = getLine(lineId);
   const isLarge = height >= MIN_LARGE_HEIGHT;
+  const isLabeled = height >= MIN_LABELED_HEIGHT;
   const offset = CAPTION_OFFSETS[lineId];
   const transform = [
     { translateX: offset.x * width },
@@ -73,38 +76,40 @@ export function LineHero({ lineId, height }: LineHeroProps): ReactNode {
         width={width}
         height={height}
         strokeWidth={isLarge ? STROKE_WIDTHS.large : STROKE_WIDTHS.small}
-        labeledStationIds={LABELED_STATION_IDS[lineId]}
-        labelInset={LABEL_INSETS[lineId]}
+        labeledStationIds={isLabeled ? LABELED_STATION_IDS[lineId] : undefined}
+        labelInset={isLabeled ? LABEL_INSETS[lineId] : undefined}
       />
       {/* The caption is part of the drawing, so it ignores the text size. */}
-      <View aria-hidden style={[styles.caption, { transform }]}>
-        {isLarge && (
+      {isLabeled && (
+        <View aria-hidden style={[styles.caption, { transform }]}>
+          {isLarge && (
+            <Text
+              variant="bodyMediumStrong"
+              color="textSecondary"
+              allowFontScaling={false}
+            >
+              {getAlternateName(line)}
+            </Text>
+          )}
           <Text
-            variant="bodyMediumStrong"
-            color="textSecondary"
+            variant={isLarge ? 'displayLarge' : 'headingLarge'}
             allowFontScaling={false}
           >
-            {getAlternateName(line)}
+            {line.stationIds.length}
           </Text>
-        )}
-        <Text
-          variant={isLarge ? 'displayLarge' : 'headingLarge'}
-          allowFontScaling={false}
-        >
-          {line.stationIds.length}
-        </Text>
-        <Text
-          variant={isLarge ? 'bodyLargeStrong' : 'labelMediumStrong'}
-          allowFontScaling={false}
-        >
-          {text.lines.stationsUnit}
-        </Text>
-        {isLarge && (
-          <Text color="textSecondary" allowFontScaling={false}>
-            {length}
+          <Text
+            variant={isLarge ? 'bodyLargeStrong' : 'labelMediumStrong'}
+            allowFontScaling={false}
+          >
+            {text.lines.stationsUnit}
           </Text>
-        )}
-      </View>
+          {isLarge && (
+            <Text color="textSecondary" allowFontScaling={false}>
+              {length}
+            </Text>
+          )}
+        </View>
+      )}
     </View>
   );
 }

@@ -15,7 +15,7 @@ import { WalkCard } from './_walk-card';
 
 /** Part of a row shows that the list scrolls. */
 const VISIBLE_ROW_COUNT = 2.5;
-const MIN_HERO_HEIGHT = 290;
+const MIN_HERO_HEIGHT = 170;
 
 interface ListHeaderProps {
   readonly lineId: LineId;

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Metric } from '@/core/components/metric';
-import { Text } from '@/core/components/text';
+import { FontScaleLimit, Text } from '@/core/components/text';
 import { Touchable } from '@/core/components/touchable';
 import { useTranslation } from '@/core/i18n/translation-context';
 import { paths } from '@/core/navigation/paths';
@@ -11,31 +11,38 @@ import { createThemedStyles } from '@/core/theme/create-themed-styles';
 import { radii, spacing } from '@/core/theme/tokens';
 import { getLine, getStation } from '@/features/lines/domain/line-catalog';
 import { LoopDiagram } from '@/features/lines/presentation/loop-diagram';
+import type { CurrentWalk } from '@/features/walk/domain/walk';
 import { getLoopProgress } from '@/features/walk/domain/walk-progress';
 import { ElapsedTime } from '@/features/walk/presentation/elapsed-time';
+import { IconLabel } from '@/features/walk/presentation/icon-label';
 import { useCurrentWalk } from '@/features/walk/presentation/walk-context';
 
 import { NextStationBand } from './_next-station-band';
-import { WalkStatus } from './_walk-status';
+import { useWalkStatus } from './_use-walk-status';
 
 const DIAGRAM_WIDTH_RATIO = 0.4;
 const DIAGRAM_HEIGHT = 250;
 const DIAGRAM_STROKE_WIDTH = 9;
+/** A taller card would push the past walks out of view. */
+const MAX_CARD_FONT_SCALE = 1.4;
 
-export function WalkCard(): ReactNode {
+function CardButton({ walk }: { readonly walk: CurrentWalk }): ReactNode {
   const styles = useStyles();
   const { text, formatKilometers, getName } = useTranslation();
   const { width } = useWindowDimensions();
-  const walk = useCurrentWalk();
-  if (walk === null) return null;
-
+  const status = useWalkStatus(walk);
   const nextStation = getStation(walk.nextStationId);
   const stampCount = walk.stampedStationIds.length;
   const stationCount = getLine(walk.lineId).stationIds.length;
+  const label = [
+    text.home.formatOpenWalk(getName(nextStation)),
+    status.label,
+    text.stamps.formatStampCount(stampCount, stationCount),
+  ].join(', ');
 
   return (
     <Touchable
-      aria-label={`${text.home.formatOpenWalk(getName(nextStation))}, ${text.stamps.formatStampCount(stampCount, stationCount)}`}
+      aria-label={label}
       onPress={() => router.navigate(paths.walkMap)}
       style={styles.card}
     >
@@ -48,7 +55,7 @@ export function WalkCard(): ReactNode {
           progress={getLoopProgress(walk)}
         />
         <View style={styles.metrics}>
-          <WalkStatus walk={walk} />
+          <IconLabel {...status} variant="labelMediumStrong" />
           <View>
             <Text variant="displayLarge" isTabular isSingleLine>
               {stampCount}
@@ -69,6 +76,18 @@ export function WalkCard(): ReactNode {
       </View>
       <NextStationBand station={nextStation} />
     </Touchable>
+  );
+}
+
+/** Subscribes to the walk, so that a fix renders the card and not the list. */
+export function WalkCard(): ReactNode {
+  const walk = useCurrentWalk();
+  return (
+    walk && (
+      <FontScaleLimit value={MAX_CARD_FONT_SCALE}>
+        <CardButton walk={walk} />
+      </FontScaleLimit>
+    )
   );
 }
 

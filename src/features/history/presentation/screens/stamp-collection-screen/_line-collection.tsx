@@ -50,7 +50,10 @@ export function LineCollection({
       {stampCount === 0 && (
         <Text color="textSecondary">{text.home.collectionEmptyMessage}</Text>
       )}
-      <StampGrid slots={slots} />
+      <StampGrid
+        slots={slots}
+        formatDetailCaption={text.home.formatFirstCollected}
+      />
     </ScrollView>
   );
 }

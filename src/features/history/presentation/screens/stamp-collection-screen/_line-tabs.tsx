@@ -9,6 +9,9 @@ import { borderWidths, radii, sizes, spacing } from '@/core/theme/tokens';
 import type { LineId } from '@/features/lines/domain/line';
 import { LINES } from '@/features/lines/domain/line-catalog';
 
+/** Two tabs share one row. */
+const MAX_TAB_FONT_SCALE = 1.5;
+
 interface LineTabsProps {
   readonly selectedLineId: LineId;
   readonly onSelect: (lineId: LineId) => void;
@@ -37,6 +40,7 @@ export function LineTabs({
               variant="bodyMediumStrong"
               color={isSelected ? 'accent' : 'textPrimary'}
               align="center"
+              maxFontSizeMultiplier={MAX_TAB_FONT_SCALE}
             >
               {getName(line)}
             </Text>

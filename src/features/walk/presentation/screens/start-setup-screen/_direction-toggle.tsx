@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Text } from '@/core/components/text';
+import { FontScaleLimit, Text } from '@/core/components/text';
 import { Touchable } from '@/core/components/touchable';
 import { useTranslation } from '@/core/i18n/translation-context';
 import { createThemedStyles } from '@/core/theme/create-themed-styles';
@@ -15,6 +15,9 @@ import { getAdjacentStation } from '@/features/lines/domain/station-order';
 import { DIRECTION_ICONS } from '@/features/lines/presentation/direction-icons';
 
 import { IconLabel } from '../../icon-label';
+
+/** Two options share one row, below a list that needs the height. */
+const MAX_OPTION_FONT_SCALE = 1.3;
 
 interface DirectionToggleProps {
   readonly station: Station;
@@ -48,13 +51,15 @@ export function DirectionToggle({
             onPress={() => onChange(option)}
             style={[styles.option, isSelected && styles.selectedOption]}
           >
-            <IconLabel
-              icon={DIRECTION_ICONS[option]}
-              label={name}
-              color={isSelected ? 'accent' : 'textSecondary'}
-              variant="labelMediumStrong"
-            />
-            <Text variant="bodyMediumStrong">{toward}</Text>
+            <FontScaleLimit value={MAX_OPTION_FONT_SCALE}>
+              <IconLabel
+                icon={DIRECTION_ICONS[option]}
+                label={name}
+                color={isSelected ? 'accent' : 'textSecondary'}
+                variant="labelMediumStrong"
+              />
+              <Text variant="bodyMediumStrong">{toward}</Text>
+            </FontScaleLimit>
           </Touchable>
         );
       })}

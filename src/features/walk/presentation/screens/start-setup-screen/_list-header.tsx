@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/core/components/banner';
-import { Text } from '@/core/components/text';
+import { FontScaleLimit, Text } from '@/core/components/text';
 import { useTranslation } from '@/core/i18n/translation-context';
 import { spacing } from '@/core/theme/tokens';
 import type { LineId } from '@/features/lines/domain/line';
@@ -15,6 +15,9 @@ import { getLine } from '@/features/lines/domain/line-catalog';
 import { IconLabel } from '../../icon-label';
 import { useLocationAction } from '../../use-location-action';
 import type { StartPosition } from './_use-start-position';
+
+/** A taller header would push the first station out of view. */
+const MAX_HEADER_FONT_SCALE = 1.4;
 
 export function ListHeader({
   lineId,
@@ -31,28 +34,30 @@ export function ListHeader({
   const unsortedLabel = isLocating ? setup.locating : setup.lineOrder;
 
   return (
-    <View style={styles.header}>
-      {problem !== null && (
-        <Banner
-          icon={problem === 'undetermined' ? MapPin : MapPinOff}
-          iconColor={problem === 'undetermined' ? 'accent' : 'warning'}
-          {...setup.locationProblems[problem]}
-          actions={[problem === 'noFix' ? retryAction : locationAction]}
-        />
-      )}
-      <View style={styles.summary}>
-        <Text variant="labelMedium" color="textSecondary">
-          {setup.formatLineSummary(
-            getName(line),
-            text.lines.formatStationCount(line.stationIds.length)
-          )}
-        </Text>
-        <IconLabel
-          icon={position || isLocating ? Navigation : ListOrdered}
-          label={position ? setup.nearestFirst : unsortedLabel}
-        />
+    <FontScaleLimit value={MAX_HEADER_FONT_SCALE}>
+      <View style={styles.header}>
+        {problem !== null && (
+          <Banner
+            icon={problem === 'undetermined' ? MapPin : MapPinOff}
+            iconColor={problem === 'undetermined' ? 'accent' : 'warning'}
+            {...setup.locationProblems[problem]}
+            actions={[problem === 'noFix' ? retryAction : locationAction]}
+          />
+        )}
+        <View style={styles.summary}>
+          <Text variant="labelMedium" color="textSecondary">
+            {setup.formatLineSummary(
+              getName(line),
+              text.lines.formatStationCount(line.stationIds.length)
+            )}
+          </Text>
+          <IconLabel
+            icon={position || isLocating ? Navigation : ListOrdered}
+            label={position ? setup.nearestFirst : unsortedLabel}
+          />
+        </View>
       </View>
-    </View>
+    </FontScaleLimit>
   );
 }
 

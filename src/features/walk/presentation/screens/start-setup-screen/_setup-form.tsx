@@ -40,6 +40,7 @@ export function SetupForm({ lineId }: { readonly lineId: LineId }): ReactNode {
   );
   const [pickedStationId, setPickedStationId] = useState<string | null>(null);
   const [direction, setDirection] = useState<Direction>('cw');
+  // Until a station is picked, the first one is selected.
   const choice = choices.reduce((first, candidate) =>
     candidate.station.id === pickedStationId ? candidate : first
   );

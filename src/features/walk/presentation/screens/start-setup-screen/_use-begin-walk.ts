@@ -9,11 +9,11 @@ import { useWalkDependencies } from '../../walk-context';
 
 const WALK_PERMISSION_KINDS = ['location', 'motion', 'notifications'] as const;
 
-export type WalkPermissionKind = (typeof WALK_PERMISSION_KINDS)[number];
+type WalkPermissionKind = (typeof WALK_PERMISSION_KINDS)[number];
 
 export interface BeginWalk {
   readonly isBeginning: boolean;
-  /** The permissions to explain before their prompts. Empty when none wait. */
+  /** The permissions to explain before their prompts. Empty when none is pending. */
   readonly pendingKinds: readonly WalkPermissionKind[];
   readonly requestBegin: () => void;
   readonly confirmBegin: () => void;

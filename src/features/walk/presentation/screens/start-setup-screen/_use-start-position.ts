@@ -6,7 +6,7 @@ import { useIsForeground, usePermissionStore } from '@/core/react/core-context';
 import { isValidFix } from '../../../domain/fix-quality';
 import { useWalkDependencies } from '../../walk-context';
 
-export type LocationProblem =
+type LocationProblem =
   'undetermined' | 'denied' | 'approximate' | 'servicesDisabled' | 'noFix';
 
 export interface StartPosition {

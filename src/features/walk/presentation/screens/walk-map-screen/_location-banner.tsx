@@ -5,10 +5,21 @@ import { type ReactNode, useEffect } from 'react';
 import { Banner, type BannerProps } from '@/core/components/banner';
 import { useNoticeStore } from '@/core/react/core-context';
 
+import type { RecordingHealth } from '../../../domain/recording-health';
 import { isLocationNotice } from '../../start-walk-session';
 import { useLocationAction } from '../../use-location-action';
 
-/** Takes the place of the general notice, which names no cause and no remedy. */
+export function isLocationProblem(
+  health: RecordingHealth
+): health is 'permissionMissing' | 'approximateLocation' | 'servicesDisabled' {
+  return (
+    health === 'permissionMissing' ||
+    health === 'approximateLocation' ||
+    health === 'servicesDisabled'
+  );
+}
+
+/** Replaces the general notice, which names no cause and no remedy. */
 export function LocationBanner(
   props: Pick<BannerProps, 'title' | 'message'>
 ): ReactNode {

@@ -1,18 +1,16 @@
 import { router } from 'expo-router';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Locate from 'lucide-react-native/icons/locate';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FrostedPanel } from '@/core/components/frosted-panel';
-import { Icon } from '@/core/components/icon';
 import { IconButton } from '@/core/components/icon-button';
-import { Text } from '@/core/components/text';
+import { FontScaleLimit, Text } from '@/core/components/text';
 import { Touchable } from '@/core/components/touchable';
 import { useTranslation } from '@/core/i18n/translation-context';
 import { paths } from '@/core/navigation/paths';
-import { radii, sizes, spacing } from '@/core/theme/tokens';
+import { radii, sizes, spacing, typography } from '@/core/theme/tokens';
 import { getLine } from '@/features/lines/domain/line-catalog';
 import { LoopDiagram } from '@/features/lines/presentation/loop-diagram';
 
@@ -20,8 +18,8 @@ import type { Walk } from '../../../domain/walk';
 import { getLoopProgress } from '../../../domain/walk-progress';
 
 const LOOP_SIZE = { width: 30, height: 38, strokeWidth: 3 };
-/** A wider chip would cover the map provider's logo. */
-const MAX_CHIP_FONT_SCALE = 1.2;
+/** A wider chip would cover the map's attribution. */
+const MAX_CHIP_FONT_SCALE = 1.1;
 
 interface MapControlsProps {
   readonly walk: Walk;
@@ -51,23 +49,18 @@ export function MapControls({
             progress={getLoopProgress(walk)}
             {...LOOP_SIZE}
           />
-          <View>
-            <Text
-              variant="bodyMediumStrong"
-              isTabular
-              maxFontSizeMultiplier={MAX_CHIP_FONT_SCALE}
-            >
-              {stampFraction}
-            </Text>
+          <FontScaleLimit value={MAX_CHIP_FONT_SCALE}>
             <Text
               variant="labelSmall"
               color="textSecondary"
-              maxFontSizeMultiplier={MAX_CHIP_FONT_SCALE}
+              style={styles.count}
             >
-              {map.progress}
+              <Text variant="bodyMediumStrong" isTabular>
+                {stampFraction}
+              </Text>
+              {`\n${map.stamps}`}
             </Text>
-          </View>
-          <Icon icon={ChevronRight} size="small" color="textSecondary" />
+          </FontScaleLimit>
         </FrostedPanel>
       </Touchable>
       <IconButton
@@ -83,10 +76,9 @@ export function MapControls({
 const styles = StyleSheet.create({
   controls: {
     alignItems: 'center',
-    alignSelf: 'flex-end',
     flexDirection: 'row',
     gap: spacing.small,
-    marginBottom: spacing.xxLarge,
+    marginBottom: spacing.medium,
     marginRight: spacing.large,
   },
   chip: {
@@ -94,6 +86,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     gap: spacing.xxSmall,
     minHeight: sizes.iconButton,
-    paddingHorizontal: spacing.small,
+    paddingLeft: spacing.xSmall,
+    paddingRight: spacing.medium,
   },
+  // Android clips nested text to the line height of its parent.
+  count: { lineHeight: typography.labelMedium.lineHeight },
 });

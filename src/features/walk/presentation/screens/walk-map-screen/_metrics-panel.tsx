@@ -1,10 +1,11 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { View } from 'react-native';
 
 import { FrostedPanel } from '@/core/components/frosted-panel';
 import { IconButton } from '@/core/components/icon-button';
 import { Metric } from '@/core/components/metric';
+import { FontScaleLimit } from '@/core/components/text';
 import { useTranslation } from '@/core/i18n/translation-context';
 import { navigateBack } from '@/core/navigation/navigate-back';
 import { createThemedStyles } from '@/core/theme/create-themed-styles';
@@ -12,6 +13,9 @@ import { borderWidths, spacing } from '@/core/theme/tokens';
 
 import type { Walk } from '../../../domain/walk';
 import { ElapsedTime } from '../../elapsed-time';
+
+/** Three metrics share one row. Result shows them at full size. */
+const MAX_METRIC_FONT_SCALE = 1.15;
 
 export function MetricsPanel({ walk }: { readonly walk: Walk }): ReactNode {
   const styles = useStyles();
@@ -26,25 +30,21 @@ export function MetricsPanel({ walk }: { readonly walk: Walk }): ReactNode {
         variant="plain"
         onPress={navigateBack}
       />
-      <ScrollView
-        horizontal
-        bounces={false}
-        tabIndex={0}
-        style={styles.scroller}
-        contentContainerStyle={styles.metrics}
-      >
-        <ElapsedTime walk={walk} label={map.elapsed} style={styles.metric} />
-        <Metric
-          label={map.distance}
-          {...formatKilometers(walk.distanceM)}
-          style={styles.metric}
-        />
-        <Metric
-          label={map.steps}
-          value={formatCount(walk.steps)}
-          style={styles.metric}
-        />
-      </ScrollView>
+      <View style={styles.metrics}>
+        <FontScaleLimit value={MAX_METRIC_FONT_SCALE}>
+          <ElapsedTime walk={walk} label={map.elapsed} style={styles.metric} />
+          <Metric
+            label={map.distance}
+            {...formatKilometers(walk.distanceM)}
+            style={styles.metric}
+          />
+          <Metric
+            label={map.steps}
+            value={formatCount(walk.steps)}
+            style={styles.metric}
+          />
+        </FontScaleLimit>
+      </View>
     </FrostedPanel>
   );
 }
@@ -57,11 +57,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingRight: spacing.small,
     paddingVertical: spacing.small,
   },
-  // Large text scrolls sideways, since a second row would hide the banner.
-  scroller: {
+  metrics: {
     borderLeftColor: colors.separator,
     borderLeftWidth: borderWidths.thin,
+    flex: 1,
+    flexDirection: 'row',
+    gap: spacing.small,
+    paddingLeft: spacing.medium,
   },
-  metrics: { flexGrow: 1, gap: spacing.small, paddingLeft: spacing.medium },
-  metric: { flexGrow: 1 },
+  metric: { flexGrow: 1, flexShrink: 1 },
 }));

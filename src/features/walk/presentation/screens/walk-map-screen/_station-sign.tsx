@@ -15,9 +15,9 @@ import { StationBadge } from '@/features/lines/presentation/station-badge';
 import type { RecordingHealth } from '../../../domain/recording-health';
 import type { CurrentWalk } from '../../../domain/walk';
 import { IconLabel } from '../../icon-label';
+import { useRecordingHealth } from '../../use-recording-health';
 import { useIsOnline } from '../../walk-context';
 import { useIsWindowShort } from './_use-is-window-short';
-import { useRecordingHealth } from './_use-recording-health';
 
 const MAX_LARGE_NAME_LENGTH = 13;
 /** A taller name would push the remaining distance out of view. */
@@ -33,7 +33,7 @@ const HEALTH_ICONS: Record<Exclude<RecordingHealth, 'good'>, LucideIcon> = {
   servicesDisabled: MapPinOff,
 };
 
-/** Repeats the recording health, since an offer can take its banner's place. */
+/** Repeats the recording health, since an offer can replace its banner. */
 export function StationSign({
   walk,
 }: {

@@ -10,10 +10,10 @@ import { getStation } from '@/features/lines/domain/line-catalog';
 
 import { findSegmentHintId } from '../../../domain/segment-hints';
 import { type CurrentWalk, getMissingStampCount } from '../../../domain/walk';
-import { LocationBanner } from './_location-banner';
+import { useRecordingHealth } from '../../use-recording-health';
+import { isLocationProblem, LocationBanner } from './_location-banner';
 import { createGapPrompt, createOfferPrompt } from './_prompts';
 import { useRecorderCommand } from './_use-recorder-command';
-import { useRecordingHealth } from './_use-recording-health';
 
 interface StatusBannerProps {
   readonly walk: CurrentWalk;
@@ -34,11 +34,7 @@ export function StatusBanner({ walk, isHidden }: StatusBannerProps): ReactNode {
   const hintId = findSegmentHintId(walk);
 
   if (isHidden) return null;
-  if (
-    health === 'permissionMissing' ||
-    health === 'approximateLocation' ||
-    health === 'servicesDisabled'
-  ) {
+  if (isLocationProblem(health)) {
     return <LocationBanner {...healthProblems[health]} />;
   }
   if (offer !== null) {

@@ -124,7 +124,6 @@ export function useWalkDialog(walk: Walk): WalkDialog {
   const [step, setStep] = useState<FinishStep | null>(null);
   const [postponedGapMs, setPostponedGapMs] = useState<number | null>(null);
 
-  // The dialog closes first, since it would cover the notice of a failure.
   function runCommand(command: RecorderCommand): void {
     setStep(null);
     runRecorderCommand(command);

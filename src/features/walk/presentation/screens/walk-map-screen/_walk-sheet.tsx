@@ -1,37 +1,35 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, type ViewProps } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { SheetSurface } from '@/core/components/sheet-chrome';
 import { useContentInsets } from '@/core/react/use-content-insets';
 import { spacing } from '@/core/theme/tokens';
 
 import type { CurrentWalk } from '../../../domain/walk';
-import { RemainingWay } from './_remaining-way';
+import { useRecordingHealth } from '../../use-recording-health';
+import { isLocationProblem } from './_location-banner';
+import { RemainingRoute } from './_remaining-route';
 import { StationBand } from './_station-band';
 import { StationSign } from './_station-sign';
 import { useIsWindowShort } from './_use-is-window-short';
 import { WalkActions } from './_walk-actions';
 
-interface WalkSheetProps extends Pick<ViewProps, 'onLayout'> {
+interface WalkSheetProps {
   readonly walk: CurrentWalk;
   readonly onFinish: () => void;
 }
 
 /** With large text the sign scrolls, and the actions stay in reach. */
-export function WalkSheet({
-  walk,
-  onFinish,
-  onLayout,
-}: WalkSheetProps): ReactNode {
+export function WalkSheet({ walk, onFinish }: WalkSheetProps): ReactNode {
   const insets = useContentInsets();
-  // An offer's banner is tall, so the sheet makes room for the map.
-  const isCollapsed = useIsWindowShort() && walk.recording.offer !== null;
+  const health = useRecordingHealth(walk);
+  // A banner with actions is tall, so the sheet makes room for the map.
+  const isCollapsed =
+    useIsWindowShort() &&
+    (walk.recording.offer !== null || isLocationProblem(health));
 
   return (
-    <SheetSurface
-      onLayout={onLayout}
-      style={[styles.sheet, { paddingBottom: insets.bottom }]}
-    >
+    <SheetSurface style={[styles.sheet, { paddingBottom: insets.bottom }]}>
       <ScrollView
         bounces={false}
         tabIndex={0}
@@ -41,7 +39,7 @@ export function WalkSheet({
         {!isCollapsed && (
           <>
             <StationBand walk={walk} />
-            <RemainingWay walk={walk} />
+            <RemainingRoute walk={walk} />
           </>
         )}
       </ScrollView>
@@ -51,6 +49,6 @@ export function WalkSheet({
 }
 
 const styles = StyleSheet.create({
-  sheet: { gap: spacing.medium, maxHeight: '50%', paddingTop: spacing.large },
+  sheet: { flexShrink: 1, gap: spacing.medium, paddingTop: spacing.large },
   guidance: { gap: spacing.small },
 });

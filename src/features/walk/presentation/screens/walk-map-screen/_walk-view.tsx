@@ -1,6 +1,7 @@
 import { type ReactNode, useCallback, useMemo, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { FontScaleLimit } from '@/core/components/text';
 import { useTranslation } from '@/core/i18n/translation-context';
 import { useContentInsets } from '@/core/react/use-content-insets';
 import { useLayoutSize } from '@/core/react/use-layout-size';
@@ -14,6 +15,7 @@ import {
 
 import { isCurrentWalk } from '../../../domain/walk';
 import { hasUnshownArrivals, type WalkSnapshot } from '../../walk-snapshot';
+import { FadingPanel } from './_fading-panel';
 import { MapControls } from './_map-controls';
 import { MetricsPanel } from './_metrics-panel';
 import { StatusBanner } from './_status-banner';
@@ -22,6 +24,11 @@ import { useFocusPoints, useWalkScene } from './_use-walk-scene';
 import { WalkOverlays } from './_walk-overlays';
 import { WalkSheet } from './_walk-sheet';
 import { useWalkingHint, WalkingHint } from './_walking-hint';
+
+/** Larger text would leave no map between the panels. */
+const MAX_PANEL_FONT_SCALE = 1.4;
+/** With the margin that the map adds, this keeps its focus above the controls. */
+const CONTROLS_CLEARANCE = spacing.xxLarge;
 
 /** An ended walk keeps only its map, behind the arrivals not yet shown. */
 export function WalkView({
@@ -40,8 +47,12 @@ export function WalkView({
   const dialog = useWalkDialog(walk);
   const [isFollowing, setIsFollowing] = useState(true);
   const [{ height: top }, handleTopLayout] = useLayoutSize();
-  const [{ height: bottom }, handleSheetLayout] = useLayoutSize();
-  const padding = useMemo(() => ({ top, bottom }), [top, bottom]);
+  const [{ height: sheetHeight }, handleSheetLayout] = useLayoutSize();
+  const padding = useMemo(
+    () => ({ top, bottom: sheetHeight + CONTROLS_CLEARANCE }),
+    [top, sheetHeight]
+  );
+  const arePanelsVisible = !hasUnshownArrivals(walk);
 
   const handleCameraGesture = useCallback(() => {
     setIsFollowing(false);
@@ -60,33 +71,46 @@ export function WalkView({
         onPress={reportMapTouch}
       />
       {isCurrentWalk(walk) && (
-        <View
-          style={[styles.panels, { opacity: hasUnshownArrivals(walk) ? 0 : 1 }]}
-        >
-          <ScrollView
-            bounces={false}
-            onLayout={handleTopLayout}
-            style={styles.top}
-            contentContainerStyle={[
-              styles.topContent,
-              { paddingTop: insets.top },
-            ]}
-          >
-            <MetricsPanel walk={walk} />
-            <StatusBanner walk={walk} isHidden={dialog.dialogProps !== null} />
-          </ScrollView>
-          <View style={styles.middle}>{isHintVisible && <WalkingHint />}</View>
-          <MapControls
-            walk={walk}
-            isFollowing={isFollowing}
-            onRecenter={() => setIsFollowing(true)}
-          />
-          <WalkSheet
-            walk={walk}
-            onFinish={dialog.requestFinish}
-            onLayout={handleSheetLayout}
-          />
-        </View>
+        <FontScaleLimit value={MAX_PANEL_FONT_SCALE}>
+          <View style={styles.panels}>
+            <FadingPanel
+              isVisible={arePanelsVisible}
+              style={styles.top}
+              onLayout={handleTopLayout}
+            >
+              <ScrollView
+                bounces={false}
+                contentContainerStyle={[
+                  styles.topContent,
+                  { paddingTop: insets.top },
+                ]}
+              >
+                <MetricsPanel walk={walk} />
+                <StatusBanner
+                  walk={walk}
+                  isHidden={dialog.dialogProps !== null}
+                />
+              </ScrollView>
+            </FadingPanel>
+            <View style={styles.middle}>
+              {isHintVisible && <WalkingHint />}
+            </View>
+            <FadingPanel isVisible={arePanelsVisible} style={styles.controls}>
+              <MapControls
+                walk={walk}
+                isFollowing={isFollowing}
+                onRecenter={() => setIsFollowing(true)}
+              />
+            </FadingPanel>
+            <FadingPanel
+              isVisible={arePanelsVisible}
+              style={styles.sheet}
+              onLayout={handleSheetLayout}
+            >
+              <WalkSheet walk={walk} onFinish={dialog.requestFinish} />
+            </FadingPanel>
+          </View>
+        </FontScaleLimit>
       )}
       <WalkOverlays
         snapshot={snapshot}
@@ -100,7 +124,9 @@ export function WalkView({
 const styles = StyleSheet.create({
   panels: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
   // Scrolls only when large text leaves too little room.
-  top: { flexGrow: 0 },
+  top: { flexShrink: 1 },
   topContent: { gap: spacing.small, padding: spacing.large },
   middle: { flex: 1, pointerEvents: 'none' },
+  controls: { alignSelf: 'flex-end' },
+  sheet: { maxHeight: '50%' },
 });

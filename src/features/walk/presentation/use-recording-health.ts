@@ -5,8 +5,8 @@ import { useCore, usePermissionStore } from '@/core/react/core-context';
 import {
   getRecordingHealth,
   type RecordingHealth,
-} from '../../../domain/recording-health';
-import type { CurrentWalk } from '../../../domain/walk';
+} from '../domain/recording-health';
+import type { CurrentWalk } from '../domain/walk';
 
 const CHECK_INTERVAL_MS = 5000;
 

@@ -2,7 +2,7 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '@/core/components/text';
+import { FontScaleLimit, Text } from '@/core/components/text';
 import { joinQuantity } from '@/core/i18n/formatters';
 import { useTranslation } from '@/core/i18n/translation-context';
 import { useClockTime } from '@/core/react/use-clock-time';
@@ -17,6 +17,9 @@ import type { CurrentWalk } from '../../../domain/walk';
 import { getWalkTimeMs } from '../../../domain/walk-clock';
 import { useRouteGuidance } from '../../walk-context';
 
+/** Two figures share one row. */
+const MAX_FIGURE_FONT_SCALE = 1.1;
+
 interface WalkProps {
   readonly walk: CurrentWalk;
 }
@@ -29,18 +32,21 @@ interface FigureProps {
 
 function Figure({ prefix, value, children }: FigureProps): ReactNode {
   return (
-    <Text
-      variant="bodyMediumStrong"
-      color="textSecondary"
-      isTabular
-      style={styles.figure}
-    >
-      {prefix}
-      <Text variant="headingLarge" isTabular>
-        {value}
-      </Text>{' '}
-      {children}
-    </Text>
+    <FontScaleLimit value={MAX_FIGURE_FONT_SCALE}>
+      {' '}
+      <Text
+        variant="bodyMediumStrong"
+        color="textSecondary"
+        isTabular
+        style={styles.figure}
+      >
+        {prefix}
+        <Text variant="headingLarge" isTabular>
+          {value}
+        </Text>{' '}
+        {children}
+      </Text>
+    </FontScaleLimit>
   );
 }
 
@@ -67,7 +73,7 @@ function FinishForecast({ walk }: WalkProps): ReactNode {
 }
 
 /** A paused walk shows no times of day, since they depend on when it resumes. */
-export function RemainingWay({ walk }: WalkProps): ReactNode {
+export function RemainingRoute({ walk }: WalkProps): ReactNode {
   const { text, formatDistance } = useTranslation();
   const { sign } = text.walk;
   const guidance = useRouteGuidance();

@@ -104,6 +104,20 @@ describe('a full disk', () => {
     ]);
   });
 
+  test('sends its notification before the batch resolves', async () => {
+    const driver = await beginTestWalk();
+    spyOnStatements(driver.environment.connection).shouldFail = isWrite;
+    let isNotified = false;
+    driver.environment.services.notifier.notify = async () => {
+      await new Promise(setImmediate);
+      isNotified = true;
+    };
+
+    await driver.visitStations('yurakucho');
+
+    expect(isNotified).toBe(true);
+  });
+
   test('loses no stamp once a later batch can be saved', async () => {
     const { driver, freeStorage } = await visitStationsOnFullDisk();
     freeStorage();

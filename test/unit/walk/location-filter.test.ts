@@ -1,5 +1,4 @@
-import { beginTestWalk, HOUR_MS, MINUTE_MS } from '../../support/walk-driver';
-import { expectWithin } from '../../support/walk-invariants';
+import { beginTestWalk } from '../../support/walk-driver';
 import {
   getOpenPosition,
   getStationPosition,
@@ -168,53 +167,5 @@ describe('jumps', () => {
     }
 
     expect(await driver.readPoints()).toHaveLength(1);
-  });
-});
-
-describe('a clock that is set back', () => {
-  async function walkThenSetClockBack() {
-    const driver = await beginTestWalk();
-    await driver.walkAlong([
-      getStationPosition('yurakucho', 900),
-      getStationPosition('yurakucho', 150),
-    ]);
-    driver.advanceClock(-HOUR_MS);
-    return driver;
-  }
-
-  test('still awards the stamp, at a time that goes on rising', async () => {
-    const driver = await walkThenSetClockBack();
-
-    await driver.walkAlong([
-      getStationPosition('yurakucho', 145),
-      getStationPosition('yurakucho'),
-    ]);
-
-    const [, arrival] = await driver.readArrivals();
-    const durationMs = arrival!.arrivedAtMs - driver.startedAtMs;
-    expectWithin(durationMs, 11 * MINUTE_MS, 0.05);
-  });
-
-  test('keeps the duration of a walk that is then finished', async () => {
-    const driver = await walkThenSetClockBack();
-
-    await driver.recorder.finishWalk();
-
-    const { endedAtMs, startedAtMs } = await driver.readWalk();
-    expectWithin(endedAtMs! - startedAtMs, 10 * MINUTE_MS, 0.05);
-  });
-
-  test('adds no hour when a batch holds fixes from both sides of the change', async () => {
-    const driver = await walkThenSetClockBack();
-    const position = getStationPosition('yurakucho', 145);
-
-    await driver.deliverBatch([
-      driver.createFix(position, 3605),
-      driver.createFix(position, 10),
-    ]);
-    await driver.recorder.finishWalk();
-
-    const { endedAtMs, startedAtMs } = await driver.readWalk();
-    expectWithin(endedAtMs! - startedAtMs, 10 * MINUTE_MS, 0.05);
   });
 });

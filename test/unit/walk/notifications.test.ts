@@ -100,6 +100,14 @@ describe('break advice', () => {
     expect(driver.getNotifications()[0]?.body).not.toContain('water');
   });
 
+  test('is left out after 10 minutes indoors without a fix', async () => {
+    const driver = await walkNinetyFiveMinutes(async ({ advanceClock }) =>
+      advanceClock(10 * MINUTE_MS)
+    );
+
+    expect(driver.getNotifications()[0]?.body).not.toContain('water');
+  });
+
   test('is left out after a 10-minute pause', async () => {
     const driver = await walkNinetyFiveMinutes(async (walker) => {
       await walker.recorder.pauseWalk();

@@ -88,6 +88,17 @@ describe('arrival', () => {
     expect(await driver.readStampedIds()).toEqual(['tokyo']);
   });
 
+  test('counts on the first fix after Resume inside the circle', async () => {
+    const driver = await beginTestWalk();
+    await driver.visitStations('tokyo');
+    await driver.recorder.pauseWalk();
+    await driver.recorder.resumeWalk();
+
+    await driver.deliverFix(getStationPosition('yurakucho'));
+
+    expect(await driver.readStampedIds()).toContain('yurakucho');
+  });
+
   test('does not finish the walk at the start after one station', async () => {
     const driver = await beginTestWalk();
 

@@ -15,6 +15,7 @@ function createRecordingState(plan: WalkPlan, timeMs: number): RecordingState {
     trackRevision: 0,
     interval: openInterval({ steps: null, distanceM: 0 }, timeMs),
     clockOffsetMs: 0,
+    deferredFix: null,
     jumpCandidate: null,
     odometer: null,
     lastStoredFix: null,

@@ -11,6 +11,7 @@ import { filterJump } from './jump-filter';
 import { addRemainder, measureMovement } from './movement';
 import type { RecordingState } from './recording-state';
 import { evaluateStations } from './station-rules';
+import { filterTimeJump } from './time-jump-filter';
 import {
   type CurrentWalk,
   type TrackLink,
@@ -20,7 +21,7 @@ import {
 import { collectSteps, type WalkChange, type WalkStep } from './walk-change';
 import {
   adjustClockOffset,
-  convertFixToWalkTime,
+  convertFixesToWalkTime,
   getLatestTimeMs,
 } from './walk-clock';
 import { finishIfLoopClosed } from './walk-lifecycle';
@@ -36,10 +37,12 @@ export function applyLocationBatch(
   deviceTimeMs: number
 ): WalkChange {
   const validFixes = deliveredFixes.map(normalizeFix).filter(isValidFix);
-  const walk = adjustClockOffset(storedWalk, deviceTimeMs, validFixes);
-  const fixes = validFixes
-    .map((fix) => convertFixToWalkTime(fix, walk, deviceTimeMs))
-    .sort((first, second) => first.timeMs - second.timeMs);
+  const adjustedWalk = adjustClockOffset(storedWalk, deviceTimeMs, validFixes);
+  const { walk, fixes } = filterTimeJump(
+    adjustedWalk,
+    convertFixesToWalkTime(validFixes, adjustedWalk, deviceTimeMs),
+    deviceTimeMs
+  );
 
   const change = collectSteps({ walk }, fixes, applyLocationFix);
   return finishIfLoopClosed(change, getLatestTimeMs(change.walk));

@@ -45,18 +45,15 @@ export function measureMovement(
       },
     });
   }
-  if (odometer !== null && step.distanceM > 0) {
-    return updateRecording(addMovement(walk, step), {
-      odometer: step.odometer,
-      headingDegrees: getBearingDegrees(odometer.anchorFix, fix),
-      lastProgressAtMs: fix.timeMs,
-    });
-  }
-  const isResting = fix.timeMs - lastProgressAtMs >= MIN_REST_MS;
+  const hasAdvanced = odometer !== null && step.distanceM > 0;
+  const hasRested =
+    fix.timeMs - lastProgressAtMs - step.movingMs >= MIN_REST_MS;
   return updateRecording(addMovement(walk, step), {
     odometer: step.odometer,
-    breakTimerStartMs: isResting
-      ? fix.timeMs
-      : walk.recording.breakTimerStartMs,
+    ...(hasAdvanced && {
+      headingDegrees: getBearingDegrees(odometer.anchorFix, fix),
+      lastProgressAtMs: fix.timeMs,
+    }),
+    ...(hasRested && { breakTimerStartMs: fix.timeMs }),
   });
 }

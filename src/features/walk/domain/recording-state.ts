@@ -17,10 +17,12 @@ export interface JumpCandidate {
 }
 
 export interface Odometer {
-  /** Distance has been counted up to this fix. */
+  /** The start of the current leg: a displacement just beyond the noise. */
   readonly anchorFix: LocationFix;
   readonly lastFix: LocationFix;
-  /** Time since `anchorFix` for which the device reported no speed. */
+  /** The centre of the current stop. Null once the walker has left it. */
+  readonly stopFix: LocationFix | null;
+  /** Time without a usable speed since `stopFix`, or else `anchorFix`. */
   readonly unknownSpeedMs: number;
 }
 
@@ -68,6 +70,8 @@ export interface RecordingState {
   /** Walk time minus device time. It grows when the clock is set back. */
   readonly clockOffsetMs: number;
 
+  /** A fix whose time the next batch must confirm. */
+  readonly deferredFix: LocationFix | null;
   readonly jumpCandidate: JumpCandidate | null;
   readonly odometer: Odometer | null;
   /** Null when the next point starts a new polyline. */

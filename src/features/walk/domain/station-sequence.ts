@@ -10,7 +10,7 @@ export function listPlannedStationIds(plan: WalkPlan): string[] {
 }
 
 /** In the walk's direction. */
-export function listMissingStationIds(walk: WalkRecord): string[] {
+function listMissingStationIds(walk: WalkRecord): string[] {
   return listPlannedStationIds(walk).filter(
     (stationId) => !walk.stampedStationIds.includes(stationId)
   );

@@ -38,24 +38,23 @@ export function getElapsedMs(walk: Walk, deviceTimeMs: number): number {
   return endMs - walk.startedAtMs - walk.pausedMs;
 }
 
-/** Such a fix was timed before the clock was set back, or by the satellites. */
+/** Such a fix was timed by the satellites, wrongly, or before a clock change. */
 function isAheadOfClock(fix: LocationFix, deviceTimeMs: number): boolean {
   return fix.timeMs > deviceTimeMs + CLOCK_TOLERANCE_MS;
 }
 
 /**
  * Raises the clock offset when the device clock was set back, far enough that
- * the undelivered `fixes` follow everything recorded.
+ * the undelivered `fixes` follow everything recorded. Removes the offset when
+ * the clock was corrected.
  */
 export function adjustClockOffset(
   walk: CurrentWalk,
   deviceTimeMs: number,
   fixes: readonly LocationFix[] = []
 ): CurrentWalk {
-  let latestMs = getLatestTimeMs(walk);
-  const lagMs = latestMs - deviceTimeMs - walk.recording.clockOffsetMs;
-  if (lagMs <= CLOCK_TOLERANCE_MS) return walk;
-
+  const recordedMs = getLatestTimeMs(walk);
+  let latestMs = recordedMs;
   let earliestDeviceMs = deviceTimeMs;
   for (const fix of fixes) {
     if (isAheadOfClock(fix, deviceTimeMs)) {
@@ -64,18 +63,34 @@ export function adjustClockOffset(
       earliestDeviceMs = Math.min(earliestDeviceMs, fix.timeMs);
     }
   }
-  return updateRecording(walk, {
-    clockOffsetMs: latestMs + ASSUMED_FIX_INTERVAL_MS - earliestDeviceMs,
-  });
+
+  const lagMs = recordedMs - deviceTimeMs - walk.recording.clockOffsetMs;
+  if (lagMs > CLOCK_TOLERANCE_MS) {
+    return updateRecording(walk, {
+      clockOffsetMs: latestMs + ASSUMED_FIX_INTERVAL_MS - earliestDeviceMs,
+    });
+  }
+  const isClockRestored =
+    earliestDeviceMs >= recordedMs &&
+    earliestDeviceMs <= recordedMs + CLOCK_TOLERANCE_MS;
+  return isClockRestored ? updateRecording(walk, { clockOffsetMs: 0 }) : walk;
 }
 
-export function convertFixToWalkTime(
-  fix: LocationFix,
+/** Fixes ahead of the clock are moved back until the newest is at the present. */
+export function convertFixesToWalkTime(
+  fixes: readonly LocationFix[],
   walk: CurrentWalk,
   deviceTimeMs: number
-): LocationFix {
+): LocationFix[] {
   const { clockOffsetMs } = walk.recording;
-  return clockOffsetMs === 0 || isAheadOfClock(fix, deviceTimeMs)
-    ? fix
-    : { ...fix, timeMs: fix.timeMs + clockOffsetMs };
+  const leadMs = fixes.reduce(
+    (maxMs, fix) => Math.max(maxMs, fix.timeMs - deviceTimeMs - clockOffsetMs),
+    0
+  );
+  return fixes.map((fix) => ({
+    ...fix,
+    timeMs:
+      fix.timeMs +
+      (isAheadOfClock(fix, deviceTimeMs) ? -leadMs : clockOffsetMs),
+  }));
 }

@@ -13,7 +13,7 @@ import {
 } from '../domain/route-guidance';
 import type { Route, RouteSource } from '../domain/walk-services';
 
-export const ROUTE_TIMEOUT_MS = 8000;
+const ROUTE_TIMEOUT_MS = 8000;
 
 export interface RouteTrackerState {
   /** Null until the first `followWalker`. */

@@ -4,6 +4,8 @@ import * as v from 'valibot';
 import type { LocationFix } from '@/features/walk/domain/walk-services';
 
 const HEADER = 'timestamp_ms,lat,lon,accuracy_m,speed_mps';
+const MAX_EPOCH_SECONDS = 1e10;
+const MIN_MEAN_INTERVAL_MS = 100;
 
 function createNumberSchema(column: string): v.GenericSchema<string, number> {
   const message = (issue: v.BaseIssue<unknown>): string =>
@@ -38,7 +40,7 @@ function splitRows(text: string): string[][] {
       bom: true,
       trim: true,
       relax_column_count: true,
-      record_delimiter: ['\r\n', '\n'],
+      record_delimiter: ['\r\n', '\n', '\r'],
     });
   } catch (cause) {
     if (!(cause instanceof CsvError)) throw cause;
@@ -56,15 +58,33 @@ function parseRow(fields: string[], rowNumber: number): LocationFix {
   return { timeMs, lat, lon, accuracyM, speedMps };
 }
 
+/** Read as milliseconds, epoch seconds are in 1970 and implausibly dense. */
+function hasTimesInSeconds(fixes: readonly LocationFix[]): boolean {
+  const firstMs = fixes[0]?.timeMs ?? 0;
+  const durationMs = (fixes.at(-1)?.timeMs ?? 0) - firstMs;
+  return (
+    firstMs < MAX_EPOCH_SECONDS &&
+    durationMs > 0 &&
+    durationMs / (fixes.length - 1) < MIN_MEAN_INTERVAL_MS
+  );
+}
+
 /** Throws on a malformed file. Row numbers count the header as row 1. */
 export function parseTrackCsv(text: string): LocationFix[] {
   const [header, ...rows] = splitRows(text);
   if (header?.join() !== HEADER) {
-    throw new Error(`row 1: expected the header "${HEADER}"`);
+    throw new Error(
+      `row 1: expected the header "${HEADER}", received "${header?.join() ?? ''}"`
+    );
   }
   const fixes = rows.flatMap((fields, index) =>
-    fields.join() === '' ? [] : parseRow(fields, index + 2)
+    fields.join('') === '' ? [] : parseRow(fields, index + 2)
   );
   if (fixes.length === 0) throw new Error('row 2: expected at least one fix');
+  if (hasTimesInSeconds(fixes)) {
+    throw new Error(
+      'row 2: timestamp_ms must be milliseconds, received seconds'
+    );
+  }
   return fixes;
 }

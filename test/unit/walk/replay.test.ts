@@ -70,6 +70,10 @@ describe('the CSV', () => {
     );
   });
 
+  test('ignores a row of empty fields', () => {
+    expect(parseTrackCsv(`${HEADER}\n1,35,139,8,\n,,,,`)).toHaveLength(1);
+  });
+
   test.each([
     ['', /row 1: expected the header/],
     ['time,lat,lon\n1,2,3', /row 1: expected the header/],
@@ -77,6 +81,10 @@ describe('the CSV', () => {
     [`${HEADER}\n1,35,139,8,\n2,north,139,8,`, /row 3: lat must be a number/],
     [`${HEADER}\n1,35,,8,1`, /row 2: lon must be a number/],
     [`${HEADER}\n1,35,139,8`, /row 2: expected 5 columns/],
+    [
+      `${HEADER}\n1800000000,35,139,8,\n1800000005,35,139,8,`,
+      /row 2: timestamp_ms must be milliseconds/,
+    ],
     [`${HEADER}\n1,"35,139,8,1`, /row 2: /],
   ])('refuses %j with its row number', (text, message) => {
     expect(() => parseTrackCsv(text)).toThrow(message);

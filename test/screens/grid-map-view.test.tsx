@@ -1,12 +1,13 @@
 import 'react-native-gesture-handler/jestSetup';
 
 import { fireEvent, screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 import {
   fireGestureHandler,
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
 
-import { getLine } from '@/features/lines/domain/line-catalog';
+import { getLine, getStation } from '@/features/lines/domain/line-catalog';
 import { GridMap } from '@/features/map/presentation/grid-map';
 
 import {
@@ -21,6 +22,7 @@ import {
 
 const DECORATIVE = { includeHiddenElements: true };
 const SETTLE_MS = 2000;
+const ANDROID_MIN_DETERMINANT = 1e-5;
 
 function getScaleBarLengthM() {
   const [value, unit] = screen
@@ -166,6 +168,18 @@ describe('GridMap camera', () => {
     await advanceTime(SETTLE_MS);
 
     expect(getScaleBarLengthM()).toBe(initialLengthM);
+  });
+
+  it('keeps each transform invertible on Android for a 400 km fit', async () => {
+    await renderMap(GridMap, { focusPoints: [TOKYO, getStation('osaka')] });
+
+    const scales = screen
+      .getAllByTestId('map-drawing-layer')
+      .flatMap(({ props }) => StyleSheet.flatten(props.style).transform)
+      .flatMap(({ scale }) => scale ?? []);
+
+    expect(scales).toHaveLength(2);
+    expect(Math.min(...scales) ** 2).toBeGreaterThan(ANDROID_MIN_DETERMINANT);
   });
 
   it('zooms in on a double tap', async () => {

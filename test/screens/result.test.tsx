@@ -136,17 +136,6 @@ test('a segment row states its pause', async () => {
   ]);
 });
 
-test('the map opens full screen', async () => {
-  const driver = await createFinishedWalk('yurakucho');
-  await openResult(driver);
-
-  await pressButton('Open the map full screen');
-
-  expect(
-    screen.getByRole('button', { name: 'Show the whole walk' })
-  ).toBeOnTheScreen();
-});
-
 describe('photos', () => {
   afterEach(() => jest.mocked(View.prototype.measureLayout).mockReset());
 

@@ -51,7 +51,7 @@ export async function renderMap(
   deviceState: Partial<FakeDeviceState> = {}
 ) {
   jest.useRealTimers();
-  const { dependencies } = await createTestEnvironment({ deviceState });
+  const { dependencies, device } = await createTestEnvironment({ deviceState });
   jest.useFakeTimers();
   const views = { Map, Viewfinder: () => null };
   const initialProps = {
@@ -74,6 +74,7 @@ export async function renderMap(
   await advanceTime(0);
 
   return {
+    device,
     updateProps: (changedProps: Partial<MapProps>) =>
       screen.rerender(<MapView {...initialProps} {...changedProps} />),
   };

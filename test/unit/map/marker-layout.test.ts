@@ -91,6 +91,25 @@ describe('placeStationLabels', () => {
     }
   );
 
+  it.each([LOOP_SCALE, 0.035])(
+    'does not cover the midpoint between two stations at scale %d',
+    (scale) => {
+      const points = createMarkers(scale).map(({ point }) => point);
+      const midpoints = points.map((point, index) => {
+        const previous = points.at(index - 1);
+        return { x: (point.x + previous.x) / 2, y: (point.y + previous.y) / 2 };
+      });
+
+      const coveringLabels = placeLabels(scale).filter(({ bounds }) =>
+        midpoints.some((point) =>
+          hasOverlap(bounds, createSquareBounds(point, 1))
+        )
+      );
+
+      expect(coveringLabels).toEqual([]);
+    }
+  );
+
   it('keeps only the next station’s label when every side is occupied', () => {
     const labels = placeLabels(STREET_SCALE, { obstacles: [UNLIMITED_BOUNDS] });
 
@@ -175,6 +194,19 @@ describe('groupPhotoPins', () => {
       expect(
         countOverlaps(groupPins(loopPhotos, scale), createMarkers(scale))
       ).toBe(0);
+    }
+  );
+
+  it.each([0.016, LOOP_SCALE])(
+    'covers no station with a single pin anywhere on the line at scale %d',
+    (scale) => {
+      const markers = createMarkers(scale);
+
+      const coveringPhotos = createPhotos(railway).filter(
+        (photo) => countOverlaps(groupPins([photo], scale), markers) > 0
+      );
+
+      expect(coveringPhotos).toEqual([]);
     }
   );
 

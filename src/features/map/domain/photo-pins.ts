@@ -2,7 +2,7 @@ import type { Coordinates } from '@/core/geo/coordinates';
 import { type PlanarPoint, projectCoordinates } from '@/core/geo/projection';
 import type { Station } from '@/features/lines/domain/line';
 
-import { type Bounds, createSquareBounds, hasOverlap } from './bounds';
+import { type Bounds, hasOverlap } from './bounds';
 import { scalePoint } from './camera';
 import type { MapPhoto } from './map-scene';
 import {
@@ -11,11 +11,13 @@ import {
   SIDE_VECTORS,
   sortSidesByDirection,
 } from './marker-side';
-import type { StationMarker } from './station-markers';
+import { listLineObstacles, type StationMarker } from './station-markers';
 
 export const PIN_TARGET_PT = 44;
 /** Clears the marker of a station at the same position. */
-export const PIN_OFFSET_PT = 13;
+const MIN_OFFSET_PT = 13;
+/** The largest clears the adjacent stations where the line runs diagonally. */
+const OFFSETS_PT = [MIN_OFFSET_PT, 22, 32];
 const GROUP_DISTANCE_PT = 56;
 
 export interface PhotoPin {
@@ -24,12 +26,14 @@ export interface PhotoPin {
   readonly photoIds: readonly string[];
   readonly nearestStation: Station;
   readonly side: Side;
+  /** Distance from `point` to the pin's nearest edge. */
+  readonly offset: number;
   /** Points from the line's origin, as is `bounds`. */
   readonly point: PlanarPoint;
   readonly bounds: Bounds;
 }
 
-type Placement = Pick<PhotoPin, 'side' | 'bounds'>;
+type Placement = Pick<PhotoPin, 'point' | 'side' | 'offset' | 'bounds'>;
 
 function getSquaredDistance(from: PlanarPoint, to: PlanarPoint): number {
   return (to.x - from.x) ** 2 + (to.y - from.y) ** 2;
@@ -51,12 +55,11 @@ function findNearest<Item extends { readonly point: PlanarPoint }>(
   return nearest;
 }
 
-function createPlacement(point: PlanarPoint, side: Side): Placement {
+function createPlacement(
+  anchor: Pick<PhotoPin, 'point' | 'side' | 'offset'>
+): Placement {
   const size = { width: PIN_TARGET_PT, height: PIN_TARGET_PT };
-  return {
-    side,
-    bounds: getSideBounds({ point, side, size, offset: PIN_OFFSET_PT }),
-  };
+  return { ...anchor, bounds: getSideBounds({ ...anchor, size }) };
 }
 
 /**
@@ -74,7 +77,9 @@ function findFreePlacement({
 }): Placement | undefined {
   return sortSidesByDirection(scalePoint(outwardNormal, -1))
     .filter((side) => SIDE_VECTORS[side].y * outwardNormal.y <= 0)
-    .map((side) => createPlacement(point, side))
+    .flatMap((side) =>
+      OFFSETS_PT.map((offset) => createPlacement({ point, side, offset }))
+    )
     .find(
       ({ bounds }) => !obstacles.some((other) => hasOverlap(other, bounds))
     );
@@ -82,7 +87,7 @@ function findFreePlacement({
 
 /**
  * A photo joins the nearest pin when that is close, or when a pin of its own
- * would cover a station or another pin. Appending a photo moves no pin.
+ * would cover the line or another pin. Appending a photo moves no pin.
  */
 export function groupPhotoPins({
   photos,
@@ -96,9 +101,7 @@ export function groupPhotoPins({
   readonly scale: number;
 }): PhotoPin[] {
   const pins: (PhotoPin & { readonly photoIds: string[] })[] = [];
-  const obstacles = markers.map(({ point, diameter }) =>
-    createSquareBounds(point, diameter)
-  );
+  const obstacles = listLineObstacles(markers);
 
   for (const photo of photos) {
     const point = scalePoint(projectCoordinates(photo, origin), scale);
@@ -123,16 +126,15 @@ export function groupPhotoPins({
       continue;
     }
 
-    const { side, bounds } = placement ?? createPlacement(point, 'top');
-    pins.push({
+    const pin = {
+      ...(placement ??
+        createPlacement({ point, side: 'top', offset: MIN_OFFSET_PT })),
       cover: photo,
       photoIds: [photo.id],
       nearestStation: marker.station,
-      point,
-      side,
-      bounds,
-    });
-    obstacles.push(bounds);
+    };
+    pins.push(pin);
+    obstacles.push(pin.bounds);
   }
   return pins;
 }

@@ -15,10 +15,11 @@ import {
   SIDE_VECTORS,
   sortSidesByDirection,
 } from './marker-side';
-import type {
-  DetailLevel,
-  StationMarker,
-  StationStatus,
+import {
+  type DetailLevel,
+  listLineObstacles,
+  type StationMarker,
+  type StationStatus,
 } from './station-markers';
 
 const LABEL_GAP_PT = 2;
@@ -113,9 +114,7 @@ function createCandidates(
 export function placeStationLabels(input: LabelLayoutInput): StationLabel[] {
   const occupiedBounds = [
     ...input.obstacles,
-    ...input.markers.map(({ point, diameter }) =>
-      createSquareBounds(point, diameter)
-    ),
+    ...listLineObstacles(input.markers),
   ];
   const isFree = ({ bounds }: StationLabel): boolean =>
     !occupiedBounds.some((occupied) => hasOverlap(occupied, bounds));

@@ -3,6 +3,7 @@ import type { Station } from '@/features/lines/domain/line';
 import { getStation } from '@/features/lines/domain/line-catalog';
 import { getLoopShape } from '@/features/lines/domain/loop-shape';
 
+import { type Bounds, createSquareBounds } from './bounds';
 import { getLineOrigin, scalePoint } from './camera';
 import type { MapScene } from './map-scene';
 
@@ -11,6 +12,7 @@ export type DetailLevel = 'street' | 'district' | 'loop';
 
 const MIN_STREET_SCALE = 0.09;
 const MIN_DISTRICT_SCALE = 0.04;
+const MIDPOINT_SIZE_PT = 1;
 
 export const STATION_DIAMETERS_PT: Record<
   DetailLevel,
@@ -65,5 +67,20 @@ export function createStationMarkers(
       diameter: diameters[status],
       normal,
     };
+  });
+}
+
+/** What no label or pin may cover: each station, and the midpoint before it. */
+export function listLineObstacles(markers: readonly StationMarker[]): Bounds[] {
+  return markers.flatMap(({ point, diameter }, index) => {
+    const previous = markers.at(index - 1)?.point ?? point;
+    const midpoint = {
+      x: (point.x + previous.x) / 2,
+      y: (point.y + previous.y) / 2,
+    };
+    return [
+      createSquareBounds(point, diameter),
+      createSquareBounds(midpoint, MIDPOINT_SIZE_PT),
+    ];
   });
 }

@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 import type { Coordinates } from '@/core/geo/coordinates';
 import { createRequiredContext } from '@/core/react/create-required-context';
 
+import type { MapPadding } from '../domain/camera';
 import type { MapScene } from '../domain/map-scene';
 
 /** A map fills its parent. `GoogleMap` and `GridMap` both take these props. */
@@ -15,14 +16,14 @@ export interface MapProps {
    */
   readonly focusPoints: readonly Coordinates[] | null;
   /** The heights that panels cover. The camera and the logo stay clear of them. */
-  readonly padding?: { readonly top: number; readonly bottom: number };
+  readonly padding?: MapPadding;
   /** False for a preview inside a scroll view. Pins still take a tap. */
   readonly isInteractive?: boolean;
   /** Receives every photo of the pin, since nearby photos share one. */
   readonly onPhotoPinPress?: (photoIds: readonly string[]) => void;
   /** Called when the walker pans or zooms. */
   readonly onCameraGesture?: () => void;
-  /** Called for a tap on the map itself. */
+  /** Called for a tap anywhere but on a pin. */
   readonly onPress?: () => void;
 }
 

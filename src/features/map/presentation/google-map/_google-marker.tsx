@@ -1,6 +1,10 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
-import { Marker } from 'react-native-maps';
+import {
+  type MapMarker,
+  Marker,
+  type MarkerPressEvent,
+} from 'react-native-maps';
 
 import { useTheme } from '@/core/theme/theme-scope';
 
@@ -22,17 +26,27 @@ export function GoogleMarker({
 }: MarkerProps): ReactNode {
   const themedKey = `${useTheme().scheme} ${appearanceKey}`;
   const [rasterizedKey, setRasterizedKey] = useState<string | null>(null);
+  const markerRef = useRef<MapMarker>(null);
 
   useEffect(() => {
-    const timer = setTimeout(
-      () => setRasterizedKey(themedKey),
-      TRACKING_DURATION_MS
-    );
+    const timer = setTimeout(() => {
+      // Android's tracking misses a change that moves or resizes nothing.
+      markerRef.current?.redraw();
+      setRasterizedKey(themedKey);
+    }, TRACKING_DURATION_MS);
     return () => clearTimeout(timer);
   }, [themedKey]);
 
+  // The event bubbles, so a press on a decorative marker is a tap on the map.
+  function handlePress(event: MarkerPressEvent): void {
+    if (button === undefined) return;
+    event.stopPropagation();
+    button.onPress();
+  }
+
   return (
     <Marker
+      ref={markerRef}
       coordinate={convertToLatLng(coordinates)}
       anchor={anchor}
       zIndex={zIndex}
@@ -40,7 +54,7 @@ export function GoogleMarker({
       tracksViewChanges={rasterizedKey !== themedKey}
       tappable={button !== undefined}
       accessibilityLabel={button?.label}
-      onPress={button?.onPress}
+      onPress={handlePress}
     >
       <View collapsable={false} style={size}>
         {children}

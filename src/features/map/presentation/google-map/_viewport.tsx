@@ -7,9 +7,7 @@ import { useTheme } from '@/core/theme/theme-scope';
 
 import type { Size } from '../../domain/bounds';
 import {
-  fitCamera,
   getLineOrigin,
-  getVisibleSize,
   NO_PADDING,
   quantizeScale,
   shiftCamera,
@@ -17,6 +15,7 @@ import {
 import { ATTRIBUTION_HEIGHT_PT, MapAttribution } from '../map-attribution';
 import type { MapProps } from '../map-contract';
 import { MapMarkers } from '../markers';
+import { useFocusFit } from '../use-focus-fit';
 import { GoogleMarker } from './_google-marker';
 import { Overlays } from './_overlays';
 import { floorToZoomLevel } from './google-camera';
@@ -27,54 +26,39 @@ const GOOGLE_LOGO_HEIGHT_PT = 26;
 const CREDITS_HEIGHT_PT = GOOGLE_LOGO_HEIGHT_PT + ATTRIBUTION_HEIGHT_PT;
 
 interface ViewportProps extends MapProps, Size {
-  readonly isReady: boolean;
+  /** Android reports ready again each time its screen is uncovered. */
+  readonly readyCount: number;
   readonly onReady: () => void;
 }
 
-export function Viewport({
-  scene,
-  focusPoints,
-  padding: { top, bottom } = NO_PADDING,
-  isInteractive = true,
-  onPhotoPinPress,
-  onCameraGesture,
-  onPress,
-  width,
-  height,
-  isReady,
-  onReady,
-}: ViewportProps): ReactNode {
-  const { lineId } = scene;
-  const origin = getLineOrigin(lineId);
+export function Viewport(props: ViewportProps): ReactNode {
+  const { scene, isInteractive = true, readyCount, onCameraGesture } = props;
+  const { top, bottom } = props.padding ?? NO_PADDING;
+  const origin = getLineOrigin(scene.lineId);
   const theme = useTheme();
   const mapStyle = useMemo(() => createMapStyle(theme), [theme]);
 
   const isLiteMode = Platform.OS === 'android' && !isInteractive;
   const isAnimated = !useReducedMotion() && isInteractive;
 
-  const visibleSize = useMemo(
+  const { visibleSize, fittedCamera } = useFocusFit(props, CREDITS_HEIGHT_PT);
+  const target = useMemo(
     () =>
-      getVisibleSize(
-        { width, height },
-        { top, bottom: bottom + CREDITS_HEIGHT_PT }
+      shiftCamera(
+        isLiteMode ? floorToZoomLevel(fittedCamera, origin) : fittedCamera,
+        CREDITS_HEIGHT_PT / 2
       ),
-    [width, height, top, bottom]
+    [fittedCamera, isLiteMode, origin]
   );
-  const target = useMemo(() => {
-    const fitted = fitCamera({ lineId, points: focusPoints, visibleSize });
-    const zoomed = isLiteMode ? floorToZoomLevel(fitted, origin) : fitted;
-    return shiftCamera(zoomed, CREDITS_HEIGHT_PT / 2);
-  }, [lineId, focusPoints, visibleSize, isLiteMode, origin]);
-  const { mapRef, initialCamera, camera, handleRegionChange } = useGoogleCamera(
-    {
+  const { mapRef, initialCamera, camera, followTarget, handleRegionChange } =
+    useGoogleCamera({
       target,
       origin,
-      width,
-      isFollowing: focusPoints !== null,
-      isReady,
+      width: props.width,
+      isFollowing: props.focusPoints !== null,
+      readyCount,
       isAnimated,
-    }
-  );
+    });
 
   return (
     <>
@@ -87,7 +71,9 @@ export function Viewport({
         userInterfaceStyle="light"
         customMapStyle={mapStyle}
         {...(isLiteMode && { liteMode: true })}
-        mapPadding={isReady ? { top, bottom, left: 0, right: 0 } : undefined}
+        mapPadding={
+          readyCount > 0 ? { top, bottom, left: 0, right: 0 } : undefined
+        }
         scrollEnabled={isInteractive}
         zoomEnabled={isInteractive}
         rotateEnabled={false}
@@ -96,22 +82,28 @@ export function Viewport({
         moveOnMarkerPress={false}
         showsBuildings={false}
         showsIndoors={false}
-        onMapReady={onReady}
+        onMapReady={props.onReady}
         onPanDrag={isInteractive ? onCameraGesture : undefined}
         onRegionChangeStart={(_region, { isGesture }) => {
           if (isGesture === true) onCameraGesture?.();
         }}
-        onRegionChangeComplete={handleRegionChange}
-        onPress={onPress}
-        onMarkerPress={onPress}
+        onRegionChangeComplete={isInteractive ? handleRegionChange : undefined}
+        onPress={props.onPress}
+        // iOS ignores moveOnMarkerPress, and centres the pressed marker.
+        onMarkerPress={followTarget}
       >
-        <Overlays scene={scene} scale={quantizeScale(camera.scale)} />
+        {/* Android restores each line and circle with the props of its mount. */}
+        <Overlays
+          key={readyCount}
+          scene={scene}
+          scale={quantizeScale(camera.scale)}
+        />
         <MapMarkers
           Marker={GoogleMarker}
           scene={scene}
           camera={shiftCamera(camera, -CREDITS_HEIGHT_PT / 2)}
           visibleSize={visibleSize}
-          onPhotoPinPress={onPhotoPinPress}
+          onPhotoPinPress={props.onPhotoPinPress}
         />
       </MapView>
       <MapAttribution bottom={bottom + GOOGLE_LOGO_HEIGHT_PT} />

@@ -1,4 +1,11 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import {
+  type ReactNode,
+  useEffect,
+  useState,
+  useSyncExternalStore,
+} from 'react';
+
+import { useCore } from '@/core/react/core-context';
 
 import { GridMap } from '../grid-map';
 import type { MapProps } from '../map-contract';
@@ -9,18 +16,23 @@ export const READY_TIMEOUT_MS = 10_000;
 
 /** Needs an API key: without one, the native view crashes on mount. */
 export function GoogleMap(props: MapProps): ReactNode {
-  const [status, setStatus] = useState<'loading' | 'ready' | 'timedOut'>(
-    'loading'
+  const { subscribe, isForeground } = useCore().appLifecycle;
+  const [readyCount, setReadyCount] = useState(0);
+  const [hasTimedOut, setHasTimedOut] = useState(false);
+  // The native view does not become ready in the background.
+  const isLoading = useSyncExternalStore(
+    subscribe,
+    () => readyCount === 0 && isForeground()
   );
 
   // The library has no error event, and draws no overlay until it is ready.
   useEffect(() => {
-    if (status !== 'loading') return undefined;
-    const timer = setTimeout(() => setStatus('timedOut'), READY_TIMEOUT_MS);
+    if (!isLoading) return undefined;
+    const timer = setTimeout(() => setHasTimedOut(true), READY_TIMEOUT_MS);
     return () => clearTimeout(timer);
-  }, [status]);
+  }, [isLoading]);
 
-  if (status === 'timedOut') return <GridMap {...props} />;
+  if (hasTimedOut) return <GridMap {...props} />;
 
   return (
     <MapFrame label={props.label}>
@@ -28,8 +40,8 @@ export function GoogleMap(props: MapProps): ReactNode {
         <Viewport
           {...props}
           {...size}
-          isReady={status === 'ready'}
-          onReady={() => setStatus('ready')}
+          readyCount={readyCount}
+          onReady={() => setReadyCount((count) => count + 1)}
         />
       )}
     </MapFrame>

@@ -1,4 +1,10 @@
-import { type RefObject, useEffect, useRef, useState } from 'react';
+import {
+  type RefObject,
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
 import type MapView from 'react-native-maps';
 import type { Camera as GoogleCamera, Region } from 'react-native-maps';
 
@@ -14,7 +20,7 @@ interface GoogleCameraInput {
   readonly origin: Coordinates;
   readonly width: number;
   readonly isFollowing: boolean;
-  readonly isReady: boolean;
+  readonly readyCount: number;
   readonly isAnimated: boolean;
 }
 
@@ -23,6 +29,8 @@ interface GoogleCameraControl {
   readonly initialCamera: GoogleCamera;
   /** Where the map is, or where it is moving to. */
   readonly camera: Camera;
+  /** Moves to `target`, unless `isFollowing` is false. */
+  readonly followTarget: () => void;
   readonly handleRegionChange: (region: Region) => void;
 }
 
@@ -32,22 +40,23 @@ export function useGoogleCamera({
   origin,
   width,
   isFollowing,
-  isReady,
+  readyCount,
   isAnimated,
 }: GoogleCameraInput): GoogleCameraControl {
   const mapRef = useRef<MapView>(null);
   const [initialCamera] = useState(() => convertToGoogleCamera(target, origin));
   const [report, setReport] = useState({ target, camera: target });
 
-  useEffect(() => {
-    if (!isReady || !isFollowing) return;
+  const followTarget = useCallback(() => {
+    if (readyCount === 0 || !isFollowing) return;
     const googleCamera = convertToGoogleCamera(target, origin);
     if (isAnimated) {
       mapRef.current?.animateCamera(googleCamera, { duration: CAMERA_MOVE_MS });
     } else {
       mapRef.current?.setCamera(googleCamera);
     }
-  }, [isReady, isFollowing, isAnimated, target, origin]);
+  }, [readyCount, isFollowing, isAnimated, target, origin]);
+  useEffect(followTarget, [followTarget]);
 
   function handleRegionChange(region: Region): void {
     // A view without a layout reports an empty region.
@@ -63,6 +72,7 @@ export function useGoogleCamera({
     mapRef,
     initialCamera,
     camera: isMoving ? target : report.camera,
+    followTarget,
     handleRegionChange,
   };
 }

@@ -11,6 +11,12 @@ import { Overlays } from './_overlays';
 import { readCamera, useProjection } from './animated-camera';
 import { OVERSCAN_PT } from './use-grid-camera';
 
+/**
+ * The unit between the two transforms. Android ignores a transform that scales
+ * by less than 0.0032, which a wide view would need if the unit were 1 m.
+ */
+const LAYER_UNIT_M = 128;
+
 interface DrawingProps {
   readonly scene: MapScene;
   readonly drawnCamera: Camera;
@@ -30,17 +36,29 @@ export function Drawing({ scene, drawnCamera, size }: DrawingProps): ReactNode {
 
   const cameraStyle = useAnimatedStyle(() => {
     const { x, y, scale } = readCamera(camera);
-    return { transform: [{ scale }, { translateX: -x }, { translateY: -y }] };
+    return {
+      transform: [
+        { scale: scale * LAYER_UNIT_M },
+        { translateX: -x / LAYER_UNIT_M },
+        { translateY: -y / LAYER_UNIT_M },
+      ],
+    };
   });
   const inverseTransform = [
-    { translateX: drawnCamera.x },
-    { translateY: drawnCamera.y },
-    { scale: 1 / drawnCamera.scale },
+    { translateX: drawnCamera.x / LAYER_UNIT_M },
+    { translateY: drawnCamera.y / LAYER_UNIT_M },
+    { scale: 1 / (drawnCamera.scale * LAYER_UNIT_M) },
   ];
 
   return (
-    <Animated.View style={[styles.camera, cameraStyle]}>
-      <View style={[styles.surface, { transform: inverseTransform }]}>
+    <Animated.View
+      testID="map-drawing-layer"
+      style={[styles.camera, cameraStyle]}
+    >
+      <View
+        testID="map-drawing-layer"
+        style={[styles.surface, { transform: inverseTransform }]}
+      >
         <Svg width={width} height={height}>
           <GridLines camera={drawnCamera} size={{ width, height }} />
           <G

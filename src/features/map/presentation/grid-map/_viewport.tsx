@@ -3,62 +3,57 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import type { Size } from '../../domain/bounds';
-import {
-  fitCamera,
-  getLineOrigin,
-  getVisibleSize,
-  NO_PADDING,
-  shiftCamera,
-} from '../../domain/camera';
+import { getLineOrigin, NO_PADDING, shiftCamera } from '../../domain/camera';
 import { ATTRIBUTION_HEIGHT_PT, MapAttribution } from '../map-attribution';
 import type { MapProps } from '../map-contract';
 import { MapMarkers } from '../markers';
+import { useFocusFit } from '../use-focus-fit';
 import { Drawing } from './_drawing';
 import { GridMarker } from './_grid-marker';
 import { SCALE_BAR_HEIGHT_PT, ScaleBar } from './_scale-bar';
 import { ProjectionContext } from './animated-camera';
+import { createMapGestures } from './map-gestures';
 import { useGridCamera } from './use-grid-camera';
-import { useMapGestures } from './use-map-gestures';
 
-export function Viewport({
-  scene,
-  focusPoints,
-  padding: { top, bottom } = NO_PADDING,
-  isInteractive = true,
-  onPhotoPinPress,
-  onCameraGesture,
-  onPress,
-  width,
-  height,
-}: MapProps & Size): ReactNode {
+export function Viewport(props: MapProps & Size): ReactNode {
+  const {
+    scene,
+    isInteractive = true,
+    onCameraGesture,
+    onPress,
+    width,
+    height,
+  } = props;
+  const { top, bottom } = props.padding ?? NO_PADDING;
   const { lineId } = scene;
   const size = useMemo(() => ({ width, height }), [width, height]);
-  const coveredBottom =
-    bottom + ATTRIBUTION_HEIGHT_PT + (isInteractive ? SCALE_BAR_HEIGHT_PT : 0);
-  const visibleSize = useMemo(
-    () => getVisibleSize(size, { top, bottom: coveredBottom }),
-    [size, top, coveredBottom]
-  );
-  // From the centre of the view down to the centre of its visible area.
-  const visibleOffsetPt = (top - coveredBottom) / 2;
 
-  const target = useMemo(() => {
-    const fitted = fitCamera({ lineId, points: focusPoints, visibleSize });
-    return shiftCamera(fitted, -visibleOffsetPt);
-  }, [lineId, focusPoints, visibleSize, visibleOffsetPt]);
+  const creditsHeightPt =
+    ATTRIBUTION_HEIGHT_PT + (isInteractive ? SCALE_BAR_HEIGHT_PT : 0);
+  const { visibleSize, fittedCamera } = useFocusFit(props, creditsHeightPt);
+  // From the centre of the view down to the centre of its visible area.
+  const visibleOffsetPt = (top - bottom - creditsHeightPt) / 2;
+  const target = useMemo(
+    () => shiftCamera(fittedCamera, -visibleOffsetPt),
+    [fittedCamera, visibleOffsetPt]
+  );
 
   const { camera, drawnCamera, settleZoom } = useGridCamera(
     target,
-    focusPoints !== null
+    props.focusPoints !== null
   );
-  const { moveGesture, tapGesture } = useMapGestures({
-    camera,
-    settleZoom,
-    size,
-    isInteractive,
-    onCameraGesture,
-    onPress,
-  });
+  const { moveGesture, tapGesture } = useMemo(
+    () =>
+      createMapGestures({
+        camera,
+        settleZoom,
+        size,
+        isInteractive,
+        onCameraGesture,
+        onPress,
+      }),
+    [camera, settleZoom, size, isInteractive, onCameraGesture, onPress]
+  );
   const projection = useMemo(
     () => ({ camera, origin: getLineOrigin(lineId) }),
     [camera, lineId]
@@ -78,7 +73,7 @@ export function Viewport({
             scene={scene}
             camera={shiftCamera(drawnCamera, visibleOffsetPt)}
             visibleSize={visibleSize}
-            onPhotoPinPress={onPhotoPinPress}
+            onPhotoPinPress={props.onPhotoPinPress}
           />
         </View>
       </GestureDetector>

@@ -10,11 +10,7 @@ import { createThemedStyles } from '@/core/theme/create-themed-styles';
 import { borderWidths, radii, spacing } from '@/core/theme/tokens';
 
 import { SIDE_VECTORS } from '../../domain/marker-side';
-import {
-  type PhotoPin,
-  PIN_OFFSET_PT,
-  PIN_TARGET_PT,
-} from '../../domain/photo-pins';
+import { type PhotoPin, PIN_TARGET_PT } from '../../domain/photo-pins';
 import {
   getSideFrame,
   MARKER_Z_INDEXES,
@@ -27,7 +23,15 @@ const BADGE_SIZE_PT = 20;
 const BADGE_OVERHANG_PT = 6;
 const TAIL_SIZE_PT = 11;
 const CARD_SIZE_PT = THUMBNAIL_SIZE_PT + 2 * BADGE_OVERHANG_PT;
-const CARD_OFFSET_PT = PIN_OFFSET_PT - (CARD_SIZE_PT - PIN_TARGET_PT) / 2;
+const CARD_OVERHANG_PT = (CARD_SIZE_PT - PIN_TARGET_PT) / 2;
+
+/** A corner away from the pin's position, so that the badge covers no station. */
+const BADGE_CORNERS = {
+  right: { top: 0, right: 0 },
+  left: { top: 0, left: 0 },
+  top: { top: 0, right: 0 },
+  bottom: { bottom: 0, right: 0 },
+};
 
 /** Tighter than a panel's, since Google Maps clips a marker to its frame. */
 const SHADOW_GEOMETRY = '0 1px 3px';
@@ -40,7 +44,7 @@ interface PhotoMarkerProps {
 
 export const PhotoMarker = memo(function PhotoMarker({
   Marker,
-  pin: { cover, photoIds, side, nearestStation },
+  pin: { cover, photoIds, side, offset, nearestStation },
   onPress,
 }: PhotoMarkerProps): ReactNode {
   const { text, getName } = useTranslation();
@@ -63,11 +67,11 @@ export const PhotoMarker = memo(function PhotoMarker({
       {...getSideFrame({
         side,
         size: { width: CARD_SIZE_PT, height: CARD_SIZE_PT },
-        offset: CARD_OFFSET_PT,
+        offset: offset - CARD_OVERHANG_PT,
       })}
       coordinates={cover}
       zIndex={MARKER_Z_INDEXES.pin}
-      appearanceKey={`${side} ${photoIds.length} ${imageStatus}`}
+      appearanceKey={`${side} ${offset} ${photoIds.length} ${imageStatus}`}
       button={onPress && { label, onPress: () => onPress(photoIds) }}
     >
       <View
@@ -90,7 +94,7 @@ export const PhotoMarker = memo(function PhotoMarker({
             )}
           </View>
           {photoIds.length > 1 && (
-            <View style={styles.badge}>
+            <View style={[styles.badge, BADGE_CORNERS[side]]}>
               <Text
                 variant="attribution"
                 color="surface"
@@ -138,8 +142,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   image: { width: '100%', height: '100%' },
   badge: {
     position: 'absolute',
-    top: 0,
-    right: 0,
     minWidth: BADGE_SIZE_PT,
     height: BADGE_SIZE_PT,
     alignItems: 'center',

@@ -23,7 +23,7 @@ import {
 } from './marker-contract';
 
 /** Keeps a name whole when it is wider than its estimate. */
-const WIDTH_MARGIN_PT = 20;
+const WIDTH_MARGIN_PT = 40;
 
 const TEXT_COLORS = {
   next: 'surface',

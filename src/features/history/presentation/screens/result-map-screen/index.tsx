@@ -1,11 +1,12 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Scan from 'lucide-react-native/icons/scan';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FrostedPanel } from '@/core/components/frosted-panel';
 import { IconButton } from '@/core/components/icon-button';
 import { Text } from '@/core/components/text';
+import type { Coordinates } from '@/core/geo/coordinates';
 import { useTranslation } from '@/core/i18n/translation-context';
 import { navigateBack } from '@/core/navigation/navigate-back';
 import { useContentInsets } from '@/core/react/use-content-insets';
@@ -17,6 +18,9 @@ import { getWalkTitle } from '../../get-walk-title';
 import { listFocusPoints, useResultScene } from '../../use-result-scene';
 import { type WalkContentProps, WalkRoute } from '../../walk-route';
 
+/** Larger, the title would not fit between the two buttons. */
+const MAX_TITLE_FONT_SCALE = 1.3;
+
 function ResultMapContent({ result, photos }: WalkContentProps): ReactNode {
   const translation = useTranslation();
   const { common, history } = translation.text;
@@ -26,8 +30,11 @@ function ResultMapContent({ result, photos }: WalkContentProps): ReactNode {
     [top, bottom]
   );
   const scene = useResultScene(result, photos);
-  // State, so that a new point does not undo the walker's pan or zoom.
-  const [focusPoints, setFocusPoints] = useState(() => listFocusPoints(scene));
+  // Null after the walker's pan or zoom, so that nothing undoes it.
+  const [focusPoints, setFocusPoints] = useState<Coordinates[] | null>(() =>
+    listFocusPoints(scene)
+  );
+  const clearFocus = useCallback(() => setFocusPoints(null), []);
   const { openPhotoPin, photoChooser } = usePhotoPinNavigation(photos);
 
   return (
@@ -37,6 +44,7 @@ function ResultMapContent({ result, photos }: WalkContentProps): ReactNode {
         label={history.map.label}
         focusPoints={focusPoints}
         padding={padding}
+        onCameraGesture={clearFocus}
         onPhotoPinPress={openPhotoPin}
       />
       <View style={[styles.bar, { top }]}>
@@ -47,7 +55,12 @@ function ResultMapContent({ result, photos }: WalkContentProps): ReactNode {
           onPress={navigateBack}
         />
         <FrostedPanel radius={radii.full} style={styles.title}>
-          <Text role="heading" variant="bodyMediumStrong" isSingleLine>
+          <Text
+            role="heading"
+            variant="bodyMediumStrong"
+            isSingleLine
+            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+          >
             {getWalkTitle(result.walk, translation)}
           </Text>
         </FrostedPanel>

@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
 import {
   cancelAnimation,
@@ -15,9 +14,9 @@ import type { MapProps } from '../map-contract';
 import { CAMERA_SPRING, readCamera } from './animated-camera';
 import type { GridCamera } from './use-grid-camera';
 
-/** From the whole world to one city block. */
-const MIN_ZOOM = -17;
-const MAX_ZOOM = 1.5;
+/** From a continent to one city block. `Drawing` depends on this range. */
+const MIN_ZOOM = -15;
+const MAX_ZOOM = 1;
 const MAX_TAP_DISTANCE_PT = 10;
 
 interface MapGestureInput
@@ -35,7 +34,7 @@ interface MapGestures {
   readonly tapGesture: ComposedGesture;
 }
 
-function createMapGestures({
+export function createMapGestures({
   camera,
   settleZoom,
   size,
@@ -122,26 +121,4 @@ function createMapGestures({
     moveGesture: Gesture.Simultaneous(pan, pinch),
     tapGesture: Gesture.Exclusive(doubleTap, singleTap),
   };
-}
-
-export function useMapGestures({
-  camera,
-  settleZoom,
-  size,
-  isInteractive,
-  onCameraGesture,
-  onPress,
-}: MapGestureInput): MapGestures {
-  return useMemo(
-    () =>
-      createMapGestures({
-        camera,
-        settleZoom,
-        size,
-        isInteractive,
-        onCameraGesture,
-        onPress,
-      }),
-    [camera, settleZoom, size, isInteractive, onCameraGesture, onPress]
-  );
 }

@@ -60,6 +60,14 @@ describe.each(LINES)('for any stamp count on $id', (line) => {
   });
 });
 
+test('the third of three stamps is centred below the first two', () => {
+  const [first, second, third] = createShareLayout(
+    listWalks(LINES[0])[2]
+  ).stamps;
+
+  expect(third.x).toBeCloseTo((first.x + second.x) / 2);
+});
+
 describe('the station labels', () => {
   function listLabels(stampedStationIds: string[]) {
     const [startStationId] = stampedStationIds;

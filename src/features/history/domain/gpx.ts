@@ -54,11 +54,12 @@ function createPhotoWaypoints(
   { text, formatTime }: Translation
 ): XmlElement[] {
   if (position === null) return [];
+  const description = comment.replace(FORBIDDEN_XML_CHARACTERS, '');
   return [
     {
       ...createPoint(position, takenAtMs),
       name: text.photos.formatPhotoLabel(formatTime(takenAtMs), ''),
-      desc: comment === '' ? undefined : comment,
+      desc: description === '' ? undefined : description,
       type: 'photo',
     },
   ];
@@ -91,7 +92,7 @@ export function buildGpx(
     getName(getLine(walk.lineId)),
     formatDate(walk.startedAtMs)
   );
-  const xml = new XmlBuilder({ format: true, ignoreAttributes: false }).build({
+  return new XmlBuilder({ format: true, ignoreAttributes: false }).build({
     '?xml': { '@_version': '1.0', '@_encoding': 'UTF-8' },
     gpx: {
       '@_version': '1.1',
@@ -113,5 +114,4 @@ export function buildGpx(
       },
     },
   });
-  return xml.replace(FORBIDDEN_XML_CHARACTERS, '');
 }

@@ -173,12 +173,21 @@ function createSideLayout(walk: WalkRecord): ShareLayout {
 
   return {
     loop: { x: loopWidth / 2, y: CENTER.y, ...loopSize },
-    stamps: stampedStationIds.map((stationId, index) => ({
-      stationId,
-      cellSize,
-      x: loopWidth + (index % columnCount) * cellSize + cellSize / 2,
-      y: top + Math.floor(index / columnCount) * rowHeight + cellSize / 2,
-    })),
+    stamps: stampedStationIds.map((stationId, index) => {
+      const rowIndex = Math.floor(index / columnCount);
+      // A last row that is not full is centred.
+      const emptyCellCount = Math.max(
+        0,
+        (rowIndex + 1) * columnCount - stampCount
+      );
+      const column = (index % columnCount) + emptyCellCount / 2;
+      return {
+        stationId,
+        cellSize,
+        x: loopWidth + column * cellSize + cellSize / 2,
+        y: top + rowIndex * rowHeight + cellSize / 2,
+      };
+    }),
     hasCaptions,
     labeledStationIds: listLabeledStationIds(walk, loopSize),
   };

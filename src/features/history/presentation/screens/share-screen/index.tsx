@@ -49,21 +49,25 @@ function ShareContent({ result }: WalkContentProps): ReactNode {
             state={imageState}
             onRetry={() => setImageState(LOADING_STATE)}
           />
-          <View style={styles.option}>
-            <Button
-              icon={Share}
-              label={share.imageButton}
-              isBusy={imageAction.isRunning}
-              isDisabled={imageState.status !== 'loaded' || gpxAction.isRunning}
-              onPress={() => {
-                if (imageState.status === 'loaded')
-                  imageAction.runAction(imageState.value);
-              }}
-            />
-            <Text variant="labelMedium" color="textSecondary" align="center">
-              {share.imageNote}
-            </Text>
-          </View>
+          {imageState.status !== 'failed' && (
+            <View style={styles.option}>
+              <Button
+                icon={Share}
+                label={share.imageButton}
+                isBusy={imageAction.isRunning}
+                isDisabled={
+                  imageState.status !== 'loaded' || gpxAction.isRunning
+                }
+                onPress={() => {
+                  if (imageState.status === 'loaded')
+                    imageAction.runAction(imageState.value);
+                }}
+              />
+              <Text variant="labelMedium" color="textSecondary" align="center">
+                {share.imageNote}
+              </Text>
+            </View>
+          )}
           <View style={styles.option}>
             <Button
               variant="secondary"
@@ -96,8 +100,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   content: {
     flexGrow: 1,
     gap: spacing.xLarge,
-    paddingHorizontal: spacing.xLarge,
     paddingTop: spacing.small,
   },
-  option: { gap: spacing.small },
+  option: { gap: spacing.small, paddingHorizontal: spacing.xLarge },
 }));

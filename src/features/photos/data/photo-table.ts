@@ -19,7 +19,7 @@ interface PhotoRow {
   readonly saved_to_library: number;
 }
 
-function toPhoto(row: PhotoRow): Photo {
+function mapPhotoRow(row: PhotoRow): Photo {
   const { lat, lon, song_title: title, song_artist: artist } = row;
   return {
     id: row.id,
@@ -45,7 +45,7 @@ export async function selectWalkPhotos(
     'SELECT * FROM photos WHERE walk_id = ? ORDER BY taken_at_ms',
     [walkId]
   );
-  return rows.map(toPhoto);
+  return rows.map(mapPhotoRow);
 }
 
 export async function selectPhoto(
@@ -56,7 +56,7 @@ export async function selectPhoto(
     'SELECT * FROM photos WHERE id = ?',
     [photoId]
   );
-  return row ? toPhoto(row) : null;
+  return row ? mapPhotoRow(row) : null;
 }
 
 export async function insertPhoto(

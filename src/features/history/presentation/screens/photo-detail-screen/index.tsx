@@ -5,27 +5,14 @@ import { NotFoundScreen } from '@/core/components/not-found-screen';
 import { PendingStateView } from '@/core/components/pending-state-view';
 import { Screen } from '@/core/components/screen';
 import { ScreenHeader } from '@/core/components/screen-header';
-import type { SqlConnection } from '@/core/database/sql-connection';
 import { useTranslation } from '@/core/i18n/translation-context';
 import { useCore } from '@/core/react/core-context';
 import { useFocusedQuery } from '@/core/react/use-focused-query';
 import { ThemeScope } from '@/core/theme/theme-scope';
-import { selectPhoto } from '@/features/photos/data/photo-table';
-import type { Photo } from '@/features/photos/domain/photo';
-import { findWalk } from '@/features/walk/data/walk-table';
-import type { Walk } from '@/features/walk/domain/walk';
 
+import { findPhotoWithWalk } from '../../../data/photo-detail-query';
 import { CommentEditor } from './_comment-editor';
 import { PhotoDetails } from './_photo-details';
-
-async function findPhotoWithWalk(
-  connection: SqlConnection,
-  photoId: string
-): Promise<{ readonly photo: Photo; readonly walk: Walk } | null> {
-  const photo = await selectPhoto(connection, photoId);
-  const walk = photo && (await findWalk(connection, photo.walkId));
-  return photo && walk && { photo, walk };
-}
 
 export function PhotoDetailScreen(): ReactNode {
   const { photoId } = useLocalSearchParams<{ photoId: string }>();

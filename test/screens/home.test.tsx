@@ -95,7 +95,7 @@ describe('during a walk', () => {
   test('the walk card leads to Walk map', async () => {
     await renderHomeDuringWalk();
 
-    await pressByRole('button', /Next station: Shimbashi/);
+    await pressByRole('button', 'Shimbashi');
 
     expect(screen).toHavePathname('/walk');
   });
@@ -107,6 +107,15 @@ describe('during a walk', () => {
     await flushUpdates(15_000);
 
     expect(screen.getByText('Check the recording')).toBeOnTheScreen();
+  });
+
+  test('the walk card shows a pause', async () => {
+    const { recorder } = await renderHomeDuringWalk();
+
+    await act(async () => await recorder.pauseWalk());
+    await flushUpdates();
+
+    expect(screen.getByText('Paused')).toBeOnTheScreen();
   });
 
   test('the walk joins the list when it ends', async () => {
@@ -125,9 +134,19 @@ test('a past walk leads to its result', async () => {
   await recorder.finishWalk();
   await renderApp(environment);
 
-  await pressByRole('button', /^Tokyo to Shimbashi.*3 of 30 stamps$/);
+  await pressByRole('button', 'Tokyo to Shimbashi');
 
   expect(screen).toHavePathname(`/walks/${walkId}`);
+});
+
+test('a past walk states its stamp count in words', async () => {
+  const environment = await createTestEnvironment();
+  const { recorder } = await recordWalk(environment, 2);
+  await recorder.finishWalk();
+
+  await renderApp(environment);
+
+  expect(screen.getByLabelText('3 of 30 stamps')).toBeOnTheScreen();
 });
 
 test('an abandoned walk is marked', async () => {

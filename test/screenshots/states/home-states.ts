@@ -76,9 +76,11 @@ export const states: ScreenState[] = [
     },
   },
   {
-    name: 'unknown-link',
-    async setUp({ simulator }) {
-      await simulator.openPath('/unknown');
+    name: 'collection-detail',
+    async setUp(app) {
+      await app.simulator.seedSampleHistory();
+      await app.simulator.openPath(paths.stampCollection);
+      await app.press('Shimbashi stamp');
     },
   },
 ];

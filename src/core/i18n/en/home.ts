@@ -22,8 +22,7 @@ export const home = {
   elapsed: 'Elapsed',
   distance: 'Distance',
   map: 'Map',
-  formatOpenWalk: (stationName: string): string =>
-    `Open the walk map. Next station: ${stationName}`,
+  openWalkHint: 'Opens the walk map',
   collectionTitle: 'Collection',
   openCollection: 'Stamp collection',
   collectionEmptyMessage:

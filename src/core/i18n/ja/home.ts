@@ -22,7 +22,7 @@ export const home: typeof english = {
   elapsed: '経過時間',
   distance: '距離',
   map: '地図',
-  formatOpenWalk: (stationName) => `地図を開く。次は${stationName}`,
+  openWalkHint: 'ウォークの地図を開きます',
   collectionTitle: 'コレクション',
   openCollection: 'スタンプコレクション',
   collectionEmptyMessage:

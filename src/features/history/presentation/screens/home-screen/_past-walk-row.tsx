@@ -44,17 +44,10 @@ export const PastWalkRow = memo(function PastWalkRow({
     joinQuantity(formatKilometers(walk.distanceM)),
     formatDuration(getElapsedMs(walk, timeMs)),
   ];
-  const label = [
-    title,
-    status,
-    ...totals,
-    text.stamps.formatStampCount(stampCount, stationCount),
-  ];
 
   return (
     <View style={styles.background}>
       <Touchable
-        aria-label={label.filter(Boolean).join(', ')}
         onPress={() => router.navigate(paths.getResult(walk.id))}
         style={styles.row}
       >
@@ -72,14 +65,18 @@ export const PastWalkRow = memo(function PastWalkRow({
             <View style={styles.titleRow}>
               <Text variant="bodyLargeStrong">{title}</Text>
               <ThemeScope lineId={walk.lineId}>
-                <Text
-                  variant="bodyMediumStrong"
-                  color="accent"
-                  isTabular
-                  style={styles.count}
+                {/* A screen reader would speak the bare fraction as a date. */}
+                <View
+                  role="img"
+                  aria-label={text.stamps.formatStampCount(
+                    stampCount,
+                    stationCount
+                  )}
                 >
-                  {stampCount}/{stationCount}
-                </Text>
+                  <Text variant="bodyMediumStrong" color="accent" isTabular>
+                    {stampCount}/{stationCount}
+                  </Text>
+                </View>
               </ThemeScope>
             </View>
             <Text color="textSecondary">{totals.join(' · ')}</Text>
@@ -126,5 +123,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: spacing.small,
     justifyContent: 'space-between',
   },
-  count: { flexShrink: 0 },
 }));

@@ -26,23 +26,19 @@ const DIAGRAM_STROKE_WIDTH = 9;
 /** A taller card would push the past walks out of view. */
 const MAX_CARD_FONT_SCALE = 1.4;
 
+/** Its content is its accessible name. */
 function CardButton({ walk }: { readonly walk: CurrentWalk }): ReactNode {
   const styles = useStyles();
-  const { text, formatKilometers, getName } = useTranslation();
+  const { text, formatKilometers } = useTranslation();
   const { width } = useWindowDimensions();
   const status = useWalkStatus(walk);
   const nextStation = getStation(walk.nextStationId);
   const stampCount = walk.stampedStationIds.length;
   const stationCount = getLine(walk.lineId).stationIds.length;
-  const label = [
-    text.home.formatOpenWalk(getName(nextStation)),
-    status.label,
-    text.stamps.formatStampCount(stampCount, stationCount),
-  ].join(', ');
 
   return (
     <Touchable
-      aria-label={label}
+      accessibilityHint={text.home.openWalkHint}
       onPress={() => router.navigate(paths.walkMap)}
       style={styles.card}
     >

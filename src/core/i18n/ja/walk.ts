@@ -171,7 +171,7 @@ export const walk: typeof english = {
     formatGoBack: (station) => `${station}へ戻る`,
   },
   gap: {
-    title: 'この間、歩いていましたか？',
+    title: '歩き続けていましたか？',
     formatMessage: (start, end) =>
       `${start}から${end}までの記録がありません。\n休憩は一時停止として扱います。`,
     walking: '歩いていた',

@@ -14,7 +14,7 @@ import { borderWidths, spacing } from '@/core/theme/tokens';
 import type { Walk } from '../../../domain/walk';
 import { ElapsedTime } from '../../elapsed-time';
 
-/** Three metrics share one row. Result shows them at full size. */
+/** A second row of metrics costs map height. Result shows them at full size. */
 const MAX_METRIC_FONT_SCALE = 1.15;
 
 export function MetricsPanel({ walk }: { readonly walk: Walk }): ReactNode {
@@ -62,8 +62,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderLeftWidth: borderWidths.thin,
     flex: 1,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     gap: spacing.small,
     paddingLeft: spacing.medium,
   },
-  metric: { flexGrow: 1, flexShrink: 1 },
+  metric: { flexGrow: 1 },
 }));

@@ -1,11 +1,12 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 
 import { listArrivals } from '@/features/walk/data/arrival-table';
 
 import { generateFixes } from '../../dev/tracks/generate-fixes';
 import { createLoopPath } from '../../dev/tracks/loop-path';
 import { deliverFixes } from '../../dev/tracks/record-walk';
-import { flushUpdates, renderApp } from '../support/render-app';
+import { renderApp } from '../support/render-app';
+import { pressButton } from '../support/screen-actions';
 import { createTestEnvironment } from '../support/test-environment';
 
 const PLAN = { lineId: 'yamanote', startStationId: 'tokyo', direction: 'cw' };
@@ -49,17 +50,23 @@ test('Try again leaves the recovery screen', async () => {
   const { Map } = await renderFailingWalkMap();
   Map.mockImplementation(() => null);
 
-  fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
-  await flushUpdates();
+  await pressButton('Try again');
 
   expect(screen.queryByText('This screen stopped working')).toBeNull();
+});
+
+test('a screen that keeps failing does not block Home', async () => {
+  await renderFailingWalkMap();
+
+  await pressButton('Try again');
+
+  expect(screen.getByText('Past walks')).toBeOnTheScreen();
 });
 
 test('an unknown link offers a way to Home', async () => {
   await renderApp(await createTestEnvironment(), { initialUrl: '/unknown' });
 
-  fireEvent.press(screen.getByRole('button', { name: 'Go to Home' }));
-  await flushUpdates();
+  await pressButton('Go to Home');
 
   expect(screen.getByText('No walks yet')).toBeOnTheScreen();
 });

@@ -5,11 +5,11 @@ import { paths } from '@/core/navigation/paths';
 import { renderApp } from '../support/render-app';
 import { pressButton } from '../support/screen-actions';
 import { createTestEnvironment } from '../support/test-environment';
-import { getStationPosition } from '../support/walk-positions';
 import {
   applyChange,
   countOverlays,
   openWalk,
+  passYurakucho,
   pressBackOnOverlay,
 } from '../support/walk-screen-actions';
 
@@ -46,8 +46,7 @@ test('marks a stamp that the walker added', async () => {
   await openWalk({
     initialUrl,
     prepareWalk: async (driver) => {
-      await driver.jumpTo(getStationPosition('yurakucho', 150));
-      await driver.jumpTo(getStationPosition('yurakucho', 260));
+      await passYurakucho(driver);
       await driver.recorder.claimMissedStamp();
     },
   });
@@ -61,6 +60,23 @@ test('a tap opens a collected stamp with its title', async () => {
   await pressButton(/^Tokyo stamp/);
 
   expect(screen.getByText('Red Brick Welcome')).toBeOnTheScreen();
+});
+
+test('an opened stamp says when the walker arrived', async () => {
+  await openWalk({ initialUrl });
+
+  await pressButton(/^Tokyo stamp/);
+
+  expect(screen.getByText('Arrived at 8:30')).toBeOnTheScreen();
+});
+
+test('an opened stamp updates when it is collected', async () => {
+  const { driver } = await openWalk({ initialUrl });
+  await pressButton(/^Yurakucho stamp/);
+
+  await applyChange(() => driver.visitStations('yurakucho'));
+
+  expect(screen.getByText(/^Arrived at /)).toBeOnTheScreen();
 });
 
 test('a tap on an uncollected stamp says how to get it', async () => {

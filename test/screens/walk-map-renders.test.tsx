@@ -17,8 +17,9 @@ import {
 const mockRenderedTexts: string[] = [];
 
 jest.mock('@/core/components/text', () => {
-  const { Text } = jest.requireActual('@/core/components/text');
+  const { FontScaleLimit, Text } = jest.requireActual('@/core/components/text');
   return {
+    FontScaleLimit,
     Text: (props: TextProps) => (
       <MockProfiler
         id="text"

@@ -6,6 +6,7 @@ import { getArrivalCount } from '@/features/walk/domain/walk';
 
 import { flushUpdates, renderApp } from './render-app';
 import { beginTestWalk, type WalkDriver } from './walk-driver';
+import { getStationPosition } from './walk-positions';
 
 /** Longer than the interval between two overlays, and than a double tap. */
 export const SETTLE_MS = 500;
@@ -39,6 +40,12 @@ export async function openWalk(options: WalkMapOptions = {}) {
   await markArrivalsShown(driver);
   const app = await renderApp(driver.environment, { initialUrl, views });
   return { app, driver };
+}
+
+/** Comes close enough for the missed-station offer, but not for the stamp. */
+export async function passYurakucho(driver: WalkDriver) {
+  await driver.jumpTo(getStationPosition('yurakucho', 150));
+  await driver.jumpTo(getStationPosition('yurakucho', 260));
 }
 
 export function setForeground(driver: WalkDriver, isForeground: boolean) {

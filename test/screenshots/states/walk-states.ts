@@ -3,6 +3,7 @@ import type { PermissionStatus } from '@/core/permissions/permissions';
 
 import type { Faults } from '../../../dev/simulator/simulator-state';
 import type { App } from '../../e2e/support/app-driver';
+import { savePhoto } from '../../e2e/support/photo-steps';
 import type { ScreenState } from '../screen-state';
 
 const MINUTE_MS = 60_000;
@@ -112,6 +113,26 @@ const mapStates: ScreenState[] = [
   createMapState('map-location-denied', ({ simulator }) =>
     simulator.setPermission('location', 'denied')
   ),
+  createMapState('map-location-approximate', ({ simulator }) =>
+    simulator.setPermission('location', 'approximate')
+  ),
+  createMapState('map-services-disabled', ({ simulator }) =>
+    simulator.setPermission('location', 'servicesDisabled')
+  ),
+  createMapState('map-no-signal', async ({ simulator }) => {
+    await simulator.setGpsSignal('lost');
+    await simulator.advanceClock(2 * MINUTE_MS);
+    await simulator.reopenApp();
+  }),
+  createMapState('map-photo-pins', async (app) => {
+    await app.simulator.setPermission('camera', 'granted');
+    for (const fraction of [0.05, 0.08]) {
+      await app.simulator.walkPartway(fraction);
+      await app.press('Camera');
+      await app.press('Take photo');
+      await savePhoto(app, '');
+    }
+  }),
   createMapState('map-segment-hint', keepState, {
     startStationId: 'bentencho',
     stationCount: 0,
@@ -166,6 +187,7 @@ const mapStates: ScreenState[] = [
     name: 'map-no-walk',
     setUp: ({ simulator }) => simulator.openPath(paths.walkMap),
   },
+  createFaultState('map-loading', 'hang'),
   createFaultState('map-failed', 'read'),
 ];
 

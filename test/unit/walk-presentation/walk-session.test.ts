@@ -1,5 +1,5 @@
+import type { WalkSnapshot } from '@/features/walk/data/walk-snapshot';
 import { startWalkSession } from '@/features/walk/presentation/start-walk-session';
-import type { WalkSnapshot } from '@/features/walk/presentation/walk-snapshot';
 
 import { setPermissionStatus } from '../../../dev/fakes/fake-device';
 import { beginTestWalk, MINUTE_MS } from '../../support/walk-driver';

@@ -3,11 +3,11 @@ import type { ResultAsync } from 'neverthrow';
 import type { Database } from '@/core/database/database';
 import type { Failure } from '@/core/errors/failure';
 import { listIntervals } from '@/features/walk/data/interval-table';
-import { findWalk } from '@/features/walk/data/walk-table';
 import {
   readWalkSnapshot,
   type WalkSnapshot,
-} from '@/features/walk/presentation/walk-snapshot';
+} from '@/features/walk/data/walk-snapshot';
+import { findWalk } from '@/features/walk/data/walk-table';
 
 import type { WalkHistory } from '../domain/walk-history';
 

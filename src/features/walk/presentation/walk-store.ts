@@ -7,17 +7,17 @@ import type { Failure } from '@/core/errors/failure';
 
 import { findLatestWalk } from '../data/latest-walk';
 import {
+  hasUnshownArrivals,
+  readWalkSnapshot,
+  type WalkSnapshot,
+} from '../data/walk-snapshot';
+import {
   type CurrentWalk,
   getArrivalCount,
   isCurrentWalk,
   type Walk,
 } from '../domain/walk';
 import type { Recorder } from '../recording/recorder';
-import {
-  hasUnshownArrivals,
-  readWalkSnapshot,
-  type WalkSnapshot,
-} from './walk-snapshot';
 
 export type WalkStoreState =
   | { readonly status: 'loading' }

@@ -5,10 +5,10 @@ import { useTranslation } from '@/core/i18n/translation-context';
 import { getStation } from '@/features/lines/domain/line-catalog';
 import { ArrivalOverlay } from '@/features/stamps/presentation/arrival-overlay';
 
+import type { WalkSnapshot } from '../../../data/walk-snapshot';
 import { getElapsedMs } from '../../../domain/walk-clock';
 import { getLoopProgress } from '../../../domain/walk-progress';
 import { useRouteGuidance, useWalkDependencies } from '../../walk-context';
-import type { WalkSnapshot } from '../../walk-snapshot';
 
 export function NewArrivals({
   snapshot: { walk, arrivals },

@@ -7,10 +7,10 @@ import type { MapScene, MapWalker } from '@/features/map/domain/map-scene';
 import type { Photo } from '@/features/photos/domain/photo';
 import { useMapPhotos } from '@/features/photos/presentation/use-map-photos';
 
+import type { WalkSnapshot } from '../../../data/walk-snapshot';
 import { getLastStationId, type Walk } from '../../../domain/walk';
 import { getLoopProgress } from '../../../domain/walk-progress';
 import { useRouteGuidance } from '../../walk-context';
-import type { WalkSnapshot } from '../../walk-snapshot';
 
 function useMapWalker({ recording }: Walk): MapWalker | null {
   const lat = recording?.lastFix?.lat;

@@ -5,7 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { Dialog } from '@/core/components/dialog';
 import { useIsForeground } from '@/core/react/core-context';
 
-import { hasUnshownArrivals, type WalkSnapshot } from '../../walk-snapshot';
+import {
+  hasUnshownArrivals,
+  type WalkSnapshot,
+} from '../../../data/walk-snapshot';
 import { NewArrivals } from './_new-arrivals';
 import type { DialogProps } from './_use-walk-dialog';
 

@@ -13,8 +13,11 @@ import {
   useWalkPhotos,
 } from '@/features/photos/presentation/use-walk-photos';
 
+import {
+  hasUnshownArrivals,
+  type WalkSnapshot,
+} from '../../../data/walk-snapshot';
 import { isCurrentWalk } from '../../../domain/walk';
-import { hasUnshownArrivals, type WalkSnapshot } from '../../walk-snapshot';
 import { FadingPanel } from './_fading-panel';
 import { MapControls } from './_map-controls';
 import { MetricsPanel } from './_metrics-panel';

@@ -5,9 +5,9 @@ import {
   type MapTrack,
 } from '@/features/map/domain/map-track';
 
-import { listArrivals } from '../data/arrival-table';
-import { listTrackPoints } from '../data/track-point-table';
 import { type Arrival, getArrivalCount, type Walk } from '../domain/walk';
+import { listArrivals } from './arrival-table';
+import { listTrackPoints } from './track-point-table';
 
 /** `arrivals`, `track` and the stamped IDs keep their identity until they change. */
 export interface WalkSnapshot {

@@ -1,4 +1,5 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -10,7 +11,7 @@ import { useContentInsets } from '../react/use-content-insets';
 import { spacing } from '../theme/tokens';
 import { Banner } from './banner';
 
-const CONFIRMATION_TIMEOUT_MS = 4000;
+const NOTICE_TIMEOUT_MS = 4000;
 
 const [OverlayCountContext, useSetOverlayCount] = createRequiredContext<
   (update: (overlayCount: number) => number) => void
@@ -24,8 +25,8 @@ function NoticeBanner(): ReactNode {
   const dismissNotice = useNoticeStore((state) => state.dismissNotice);
 
   useEffect(() => {
-    if (notice?.kind !== 'confirmation') return undefined;
-    const timer = setTimeout(dismissNotice, CONFIRMATION_TIMEOUT_MS);
+    if (notice === null || notice.kind === 'failure') return undefined;
+    const timer = setTimeout(dismissNotice, NOTICE_TIMEOUT_MS);
     return () => clearTimeout(timer);
   }, [notice, dismissNotice]);
 
@@ -41,7 +42,7 @@ function NoticeBanner(): ReactNode {
         />
       ) : (
         <Banner
-          icon={CircleCheck}
+          icon={notice.kind === 'hint' ? Info : CircleCheck}
           title={notice.message}
           onDismiss={dismissNotice}
         />

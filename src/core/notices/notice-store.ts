@@ -4,12 +4,13 @@ import type { Failure } from '@/core/errors/failure';
 
 export type Notice =
   | { readonly kind: 'failure'; readonly failure: Failure }
-  | { readonly kind: 'confirmation'; readonly message: string };
+  | { readonly kind: 'confirmation' | 'hint'; readonly message: string };
 
 export interface NoticeState {
   readonly notice: Notice | null;
   readonly showFailure: (failure: Failure) => void;
   readonly showConfirmation: (message: string) => void;
+  readonly showHint: (message: string) => void;
   readonly dismissNotice: () => void;
 }
 
@@ -20,6 +21,7 @@ export function createNoticeStore(): StoreApi<NoticeState> {
     showFailure: (failure) => set({ notice: { kind: 'failure', failure } }),
     showConfirmation: (message) =>
       set({ notice: { kind: 'confirmation', message } }),
+    showHint: (message) => set({ notice: { kind: 'hint', message } }),
     dismissNotice: () => set({ notice: null }),
   }));
 }

@@ -37,7 +37,7 @@ export function TopBar({ lineId, isLineLocked }: TopBarProps): ReactNode {
   const styles = useStyles();
   const { text, getName } = useTranslation();
   const insets = useContentInsets();
-  const showConfirmation = useNoticeStore((state) => state.showConfirmation);
+  const showHint = useNoticeStore((state) => state.showHint);
   const setPreference = usePreferenceStore((state) => state.setPreference);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { runAction: selectLine } = useAsyncAction((selectedLineId: LineId) => {
@@ -55,9 +55,7 @@ export function TopBar({ lineId, isLineLocked }: TopBarProps): ReactNode {
             : text.home.formatChangeLine(lineName)
         }
         onPress={() =>
-          isLineLocked
-            ? showConfirmation(text.home.lineLocked)
-            : setIsPickerOpen(true)
+          isLineLocked ? showHint(text.home.lineLocked) : setIsPickerOpen(true)
         }
         style={styles.lineButton}
       >

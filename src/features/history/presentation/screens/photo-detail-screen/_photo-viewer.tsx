@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { fitContainer, ResumableZoom } from 'react-native-zoom-toolkit';
 
-import { Overlay } from '@/core/components/overlay';
 import { Screen } from '@/core/components/screen';
+import { ScreenOverlay } from '@/core/components/screen-overlay';
 import { useTranslation } from '@/core/i18n/translation-context';
 import { ThemeScope } from '@/core/theme/theme-scope';
 import type { Photo } from '@/features/photos/domain/photo';
@@ -23,7 +23,7 @@ export function PhotoViewer({ photo, onClose }: PhotoViewerProps): ReactNode {
   const size = fitContainer(photo.width / photo.height, useWindowDimensions());
 
   return (
-    <Overlay label={text.photos.detail.title} onClose={onClose}>
+    <ScreenOverlay label={text.photos.detail.title} onClose={onClose}>
       <ThemeScope scheme="dark">
         <Screen background="black">
           <View style={styles.viewport}>
@@ -36,7 +36,7 @@ export function PhotoViewer({ photo, onClose }: PhotoViewerProps): ReactNode {
           <FloatingControls closeLabel={text.common.close} onClose={onClose} />
         </Screen>
       </ThemeScope>
-    </Overlay>
+    </ScreenOverlay>
   );
 }
 

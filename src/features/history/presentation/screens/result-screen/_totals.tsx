@@ -55,7 +55,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.button,
     flexBasis: '40%',
     flexGrow: 1,
-    paddingHorizontal: spacing.large,
+    paddingLeft: spacing.large,
+    paddingRight: spacing.small,
     paddingVertical: spacing.medium,
   },
 }));

@@ -20,7 +20,7 @@ export const history: typeof english = {
     abandoned: '中止',
     formatNextStation: (stationName) => `次は${stationName}`,
     backToMap: '地図に戻る',
-    abandonedDetail: 'ここまでの記録は残っています。続きはまた別の日に。',
+    abandonedDetail: 'ここまでの記録は残っています。また別の日に歩きましょう。',
     shortWalkTitle: '一周も、まずは一歩から',
     formatShortWalkDetail: (stationName) => `次はとなりの${stationName}まで。`,
   },

@@ -33,7 +33,6 @@ interface FigureProps {
 function Figure({ prefix, value, children }: FigureProps): ReactNode {
   return (
     <FontScaleLimit value={MAX_FIGURE_FONT_SCALE}>
-      {' '}
       <Text
         variant="bodyMediumStrong"
         color="textSecondary"

@@ -35,7 +35,7 @@ const LABELED_STATION_IDS: Record<LineId, readonly string[]> = {
 /** Where the loop is widest, as fractions of the hero's size from its centre. */
 const CAPTION_OFFSETS: Record<LineId, { x: number; y: number }> = {
   yamanote: { x: -0.005, y: -0.12 },
-  'osaka-loop': { x: 0.03, y: 0 },
+  'osaka-loop': { x: 0.07, y: 0 },
 };
 
 const LABEL_INSETS: Record<LineId, { x: number; y: number }> = {

@@ -65,5 +65,5 @@ export function SafetyNotice({
 
 const styles = StyleSheet.create({
   notice: { gap: spacing.small, paddingHorizontal: spacing.xSmall },
-  row: { alignItems: 'center', flexDirection: 'row', gap: spacing.medium },
+  row: { alignItems: 'flex-start', flexDirection: 'row', gap: spacing.medium },
 });

@@ -131,5 +131,5 @@ const styles = StyleSheet.create({
   topContent: { gap: spacing.small, padding: spacing.large },
   middle: { flex: 1, pointerEvents: 'none' },
   controls: { alignSelf: 'flex-end' },
-  sheet: { maxHeight: '50%' },
+  sheet: { maxHeight: '55%' },
 });

@@ -31,5 +31,8 @@ const unitProject = {
 module.exports = {
   // The first screen test of a run also transforms every route.
   testTimeout: 120000,
+  // Each screen suite loads React Native again, and one process that runs
+  // them all exceeds 3 GB.
+  workerIdleMemoryLimit: '1GB',
   projects: [unitProject, ...['ios', 'android'].map(createPlatformProject)],
 };

@@ -16,7 +16,7 @@ export const common: typeof english = {
   notFoundMessage: 'リンクが古いようです。\n記録はホームから開けます。',
   recoveryTitle: '画面を表示できませんでした',
   recoveryMessage:
-    'スタンプは保存されています。ウォーク中の場合、記録も続いています。',
+    'スタンプは保存されています。\nウォーク中の場合、記録も続いています。',
   units: {
     meters: 'm',
     kilometers: 'km',

@@ -11,7 +11,7 @@ export const home: typeof english = {
   settings: '設定',
   emptyTitle: 'まだ記録がありません',
   emptyMessage:
-    'どの駅からでも始められます。歩いて着いた駅ごとに、スタンプが押されます。',
+    'どの駅からでも始められます。\n歩いて着いた駅で、スタンプが押されます。',
   firstWalkMessage: 'ウォークを終えると、ここに記録が並びます。',
   startWalk: 'ウォークを始める',
   pastWalks: 'これまでの記録',
@@ -26,7 +26,7 @@ export const home: typeof english = {
   collectionTitle: 'コレクション',
   openCollection: 'スタンプコレクション',
   collectionEmptyMessage:
-    'この路線で集めたスタンプがここに並びます。まずは、となりの駅まで歩いてみましょう。',
+    'この路線で集めたスタンプがここに並びます。\nまずは、となりの駅まで歩いてみましょう。',
   formatCollectedCaption: (firstDate, count) => `${firstDate}・${count}回`,
   formatFirstCollected: (caption) => `初獲得 ${caption}`,
 };

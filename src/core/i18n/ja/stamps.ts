@@ -9,7 +9,7 @@ export const stamps: typeof english = {
   formatStampCount: (count, total) => `スタンプ ${count} / ${total}`,
   formatStampLabel: (stationName) => `${stationName}のスタンプ`,
   formatUncollectedHint: (stationName) =>
-    `${stationName}駅まで歩くと、スタンプが押されます。`,
+    `${stationName}駅まで歩くと、\nスタンプが押されます。`,
   keepWalking: 'ウォークを続ける',
   continue: '次へ',
   formatArrivedAt: (time) => `${time} 到着`,

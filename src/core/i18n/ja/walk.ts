@@ -2,7 +2,7 @@ import type { walk as english } from '../en/walk';
 
 export const walk: typeof english = {
   noWalkTitle: 'ウォーク中ではありません',
-  noWalkMessage: 'スタートする駅を選んで、最初のスタンプを押しましょう。',
+  noWalkMessage: 'スタートする駅を選んで、\n最初のスタンプを押しましょう。',
   startWalk: 'ウォークを始める',
   stampBookTitle: 'スタンプ帳',
   setup: {
@@ -27,7 +27,7 @@ export const walk: typeof english = {
       },
       denied: {
         title: '位置情報が許可されていません',
-        message: '許可すると、最寄り駅がわかり、スタンプを集められます。',
+        message: '最寄り駅の表示とスタンプに必要です。',
       },
       approximate: {
         title: '正確な位置情報がオフです',
@@ -39,7 +39,7 @@ export const walk: typeof english = {
       },
       noFix: {
         title: '現在地を取得できません',
-        message: '屋外でもう一度試すか、下の一覧から駅を選んでください。',
+        message: '屋外で試すか、一覧から駅を選んでください。',
       },
     },
     permissionsTitle: '出発の前に',
@@ -48,7 +48,7 @@ export const walk: typeof english = {
     permissions: {
       location: {
         title: '位置情報',
-        detail: '画面を消していても、駅でスタンプを押します。',
+        detail: '画面オフ中も駅でスタンプを押します。',
       },
       motion: {
         title: 'モーション',
@@ -122,7 +122,7 @@ export const walk: typeof english = {
     },
     permissionMissing: {
       title: '位置情報が許可されていません',
-      message: '許可するまで、軌跡とスタンプは記録されません。',
+      message: '許可すると、記録を再開します。',
     },
     approximateLocation: {
       title: '正確な位置情報がオフです',
@@ -130,7 +130,7 @@ export const walk: typeof english = {
     },
     servicesDisabled: {
       title: '端末の位置情報がオフです',
-      message: 'オンにするまで、軌跡とスタンプは記録されません。',
+      message: 'オンにすると、記録を再開します。',
     },
   },
   segmentHints: {
@@ -153,7 +153,7 @@ export const walk: typeof english = {
   },
   offers: {
     formatMissedTitle: (station) => `${station}のスタンプがまだありません`,
-    missedMessage: '近くを通過しました。立ち寄った場合は追加できます。',
+    missedMessage: '近くを通過しました。\n立ち寄った場合は追加できます。',
     claim: '立ち寄りました',
     formatClaim: (station) => `${station}に立ち寄りました`,
     formatReachedTitle: (station) => `${station}に着きました`,

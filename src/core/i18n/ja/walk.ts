@@ -39,7 +39,7 @@ export const walk: typeof english = {
       },
       noFix: {
         title: '現在地を取得できません',
-        message: '屋外で試すか、一覧から駅を選んでください。',
+        message: '屋外でもう一度試すか、\n下の一覧から駅を選んでください。',
       },
     },
     permissionsTitle: '出発の前に',
@@ -48,7 +48,7 @@ export const walk: typeof english = {
     permissions: {
       location: {
         title: '位置情報',
-        detail: '画面オフ中も駅でスタンプを押します。',
+        detail: '画面を消していても、\n駅でスタンプを押します。',
       },
       motion: {
         title: 'モーション',

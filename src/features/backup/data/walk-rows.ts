@@ -1,29 +1,14 @@
 import type { SqlConnection } from '@/core/database/sql-connection';
-import {
-  insertPhoto,
-  selectWalkPhotos,
-} from '@/features/photos/data/photo-table';
-import type { Photo } from '@/features/photos/domain/photo';
+import { findWalkContents } from '@/features/history/data/walk-contents';
+import type { WalkContents } from '@/features/history/domain/walk-history';
+import { insertPhoto } from '@/features/photos/data/photo-table';
 import { getPhotoPaths } from '@/features/photos/domain/photo-paths';
-import {
-  insertArrivals,
-  listArrivals,
-} from '@/features/walk/data/arrival-table';
-import {
-  listIntervals,
-  saveIntervals,
-} from '@/features/walk/data/interval-table';
-import {
-  insertTrackPoints,
-  listTrackPoints,
-} from '@/features/walk/data/track-point-table';
-import { findWalk, insertWalk } from '@/features/walk/data/walk-table';
+import { insertArrivals } from '@/features/walk/data/arrival-table';
+import { saveIntervals } from '@/features/walk/data/interval-table';
+import { insertTrackPoints } from '@/features/walk/data/track-point-table';
+import { insertWalk } from '@/features/walk/data/walk-table';
 
 import type { WalkDocument } from '../domain/walk-document';
-
-export interface WalkRows extends Omit<WalkDocument, 'photos'> {
-  readonly photos: readonly Photo[];
-}
 
 /** Oldest first. */
 export async function listWalkIds(
@@ -55,16 +40,10 @@ export async function countTrackPoints(
 export async function selectWalkRows(
   connection: SqlConnection,
   walkId: string
-): Promise<WalkRows> {
-  const walk = await findWalk(connection, walkId);
-  if (walk === null) throw new Error(`No walk has walkId "${walkId}"`);
-  return {
-    walk,
-    arrivals: await listArrivals(connection, walkId),
-    intervals: await listIntervals(connection, walkId),
-    points: await listTrackPoints(connection, walkId),
-    photos: await selectWalkPhotos(connection, walkId),
-  };
+): Promise<WalkContents> {
+  const contents = await findWalkContents(connection, walkId);
+  if (contents === null) throw new Error(`No walk has walkId "${walkId}"`);
+  return contents;
 }
 
 export async function insertWalkRows(

@@ -11,7 +11,7 @@ import { buildGpx } from '../domain/gpx';
 import type { ViewCapturer } from '../domain/history-services';
 import { getJapanDate } from '../domain/japan-date';
 import { SHARE_IMAGE_SIZE_PX } from '../domain/share-layout';
-import { findGpxSource } from './gpx-source-query';
+import { findWalkContents } from './walk-contents';
 
 const SHARE_DIRECTORY = 'cache/share';
 const MIME_TYPES = { png: 'image/png', gpx: 'application/gpx+xml' } as const;
@@ -59,7 +59,7 @@ export function createWalkSharing(
   return {
     writeGpxFile: (walkId, translation) =>
       database
-        .read((connection) => findGpxSource(connection, walkId))
+        .read((connection) => findWalkContents(connection, walkId))
         .andThen((source) =>
           source === null
             ? err<never, Failure>({ code: 'walkDeleted' })

@@ -10,7 +10,7 @@ import type {
   TrackPoint,
 } from '@/features/walk/domain/walk';
 
-import type { WalkHistory } from './walk-history';
+import type { WalkContents } from './walk-history';
 
 const GPX_NAMESPACE = 'http://www.topografix.com/GPX/1/1';
 /** About 0.1 m. `toFixed` writes no exponent and ignores the locale. */
@@ -18,11 +18,6 @@ const COORDINATE_FRACTION_DIGITS = 6;
 /** The complement of XML 1.0's Char production, which includes lone surrogates. */
 const FORBIDDEN_XML_CHARACTERS =
   /[^\t\n\r\u0020-\uD7FF\uE000-\uFFFD\u{10000}-\u{10FFFF}]/gu;
-
-export interface GpxSource extends WalkHistory {
-  readonly points: readonly TrackPoint[];
-  readonly photos: readonly Photo[];
-}
 
 /** Keys are in the order that the schema requires. An undefined value is omitted. */
 type XmlElement = Record<string, unknown>;
@@ -84,7 +79,7 @@ function splitByInterval(
 
 /** A GPX 1.1 document, with names in the language of `translation`. */
 export function buildGpx(
-  { walk, arrivals, intervals, points, photos }: GpxSource,
+  { walk, arrivals, intervals, points, photos }: WalkContents,
   translation: Translation
 ): string {
   const { text, getName, formatDate } = translation;

@@ -1,6 +1,8 @@
+import type { Photo } from '@/features/photos/domain/photo';
 import type {
   ActiveInterval,
   Arrival,
+  TrackPoint,
   Walk,
 } from '@/features/walk/domain/walk';
 
@@ -9,4 +11,10 @@ export interface WalkHistory {
   readonly walk: Walk;
   readonly arrivals: readonly Arrival[];
   readonly intervals: readonly ActiveInterval[];
+}
+
+/** Every row of one walk, as GPX and a backup export it. */
+export interface WalkContents extends WalkHistory {
+  readonly points: readonly TrackPoint[];
+  readonly photos: readonly Photo[];
 }

@@ -5,12 +5,12 @@ import { listIntervals } from '@/features/walk/data/interval-table';
 import { listTrackPoints } from '@/features/walk/data/track-point-table';
 import { findWalk } from '@/features/walk/data/walk-table';
 
-import type { GpxSource } from '../domain/gpx';
+import type { WalkContents } from '../domain/walk-history';
 
-export async function findGpxSource(
+export async function findWalkContents(
   connection: SqlConnection,
   walkId: string
-): Promise<GpxSource | null> {
+): Promise<WalkContents | null> {
   const walk = await findWalk(connection, walkId);
   if (walk === null) return null;
   return {

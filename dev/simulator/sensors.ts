@@ -1,10 +1,10 @@
 import { getDistanceM } from '@/core/geo/coordinates';
 import type { LocationFix } from '@/features/walk/domain/walk-services';
 
+import { STRIDE_M } from '../tracks/record-walk';
 import { createStandingMovement, type Movement } from './movements';
 import type { SimulatorContext } from './simulator-context';
 
-const STRIDE_M = 0.72;
 const WEAK_ACCURACY_M = 70;
 const APPROXIMATE_ACCURACY_M = 2000;
 

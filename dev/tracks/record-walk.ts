@@ -7,7 +7,7 @@ import { type FixOptions, generateFixes } from './generate-fixes';
 import { createLoopPath } from './loop-path';
 import { unwrapResult } from './unwrap-result';
 
-const STRIDE_M = 0.72;
+export const STRIDE_M = 0.72;
 /** Few transactions keep a whole loop fast in the browser. */
 const DEFAULT_BATCH_SIZE = 200;
 

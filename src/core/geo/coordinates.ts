@@ -3,6 +3,7 @@ export interface Coordinates {
   readonly lon: number;
 }
 
+export const METERS_PER_KILOMETER = 1000;
 const EARTH_RADIUS_M = 6_371_008.8;
 export const RADIANS_PER_DEGREE = Math.PI / 180;
 export const METERS_PER_LATITUDE_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;

@@ -5,12 +5,12 @@ import {
 } from 'date-fns/constants';
 import { millisecondsToSeconds } from 'date-fns/millisecondsToSeconds';
 
+import { METERS_PER_KILOMETER } from '../geo/coordinates';
 import { DICTIONARIES, type Language } from './dictionary';
 
 /** Both lines are in Japan, so times stay in its zone wherever the phone is. */
 const TIME_ZONE = 'Asia/Tokyo';
 const LOCALES: Record<Language, string> = { en: 'en-GB', ja: 'ja-JP' };
-const METERS_PER_KILOMETER = 1000;
 const METER_PRECISION = 10;
 
 export interface Quantity {

@@ -18,7 +18,6 @@ export const home = {
   walking: { cw: 'Walking clockwise', ccw: 'Walking counter-clockwise' },
   paused: 'Paused',
   notRecording: 'Check the recording',
-  approximate: 'approx.',
   elapsed: 'Elapsed',
   distance: 'Distance',
   map: 'Map',

@@ -18,7 +18,6 @@ export const home: typeof english = {
   walking: { cw: '外回りでウォーク中', ccw: '内回りでウォーク中' },
   paused: '一時停止中',
   notRecording: '記録の状態を確認',
-  approximate: '約',
   elapsed: '経過時間',
   distance: '距離',
   map: '地図',

@@ -1,3 +1,5 @@
+import { millisecondsInSecond } from 'date-fns/constants';
+
 import { getDistanceM } from '@/core/geo/coordinates';
 
 import type { LocationFix } from './walk-services';
@@ -5,7 +7,6 @@ import type { LocationFix } from './walk-services';
 const MAX_USABLE_ACCURACY_M = 100;
 const MAX_PRECISE_ACCURACY_M = 50;
 const MAX_FIX_INTERVAL_MS = 60_000;
-const MILLISECONDS_PER_SECOND = 1000;
 
 /** Rounds the time, which iOS reports with a fraction, and cleans the speed. */
 export function normalizeFix(fix: LocationFix): LocationFix {
@@ -49,7 +50,7 @@ export function isGap(fromMs: number, toMs: number): boolean {
 }
 
 export function getSpeedMps(distanceM: number, durationMs: number): number {
-  return (distanceM * MILLISECONDS_PER_SECOND) / durationMs;
+  return (distanceM * millisecondsInSecond) / durationMs;
 }
 
 export function getImpliedSpeedMps(from: LocationFix, to: LocationFix): number {

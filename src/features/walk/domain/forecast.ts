@@ -1,3 +1,6 @@
+import { millisecondsInSecond, secondsInMinute } from 'date-fns/constants';
+
+import { METERS_PER_KILOMETER } from '@/core/geo/coordinates';
 import { getPolylineLengthM } from '@/core/geo/polyline';
 import { getLine, getStation } from '@/features/lines/domain/line-catalog';
 
@@ -10,12 +13,9 @@ import { getElapsedMs, getWalkTimeMs } from './walk-clock';
 const ETA_SPEED_MPS = 1.3;
 /** Today's pace is too noisy to use before this distance. */
 const MIN_PACE_DISTANCE_M = 1000;
-const METERS_PER_KILOMETER = 1000;
-const SECONDS_PER_MINUTE = 60;
-const MILLISECONDS_PER_SECOND = 1000;
 
 export function getEtaMinutes(remainingDistanceM: number): number {
-  return Math.round(remainingDistanceM / ETA_SPEED_MPS / SECONDS_PER_MINUTE);
+  return Math.round(remainingDistanceM / ETA_SPEED_MPS / secondsInMinute);
 }
 
 /** The share of the line's `lengthKm` that is still ahead, in metres. */
@@ -42,6 +42,6 @@ export function forecastFinishTimeMs(
   const remainingSeconds = getRemainingLoopDistanceM(walk) / paceMps;
   return (
     getWalkTimeMs(walk, deviceTimeMs) +
-    Math.round(remainingSeconds * MILLISECONDS_PER_SECOND)
+    Math.round(remainingSeconds * millisecondsInSecond)
   );
 }

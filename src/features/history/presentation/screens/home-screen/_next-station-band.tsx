@@ -29,7 +29,7 @@ export function NextStationBand({
     const distance = joinQuantity(formatDistance(guidance.distanceM));
     details.push(
       guidance.isApproximate
-        ? `${text.home.approximate} ${distance}`
+        ? `${text.walk.sign.approximate} ${distance}`
         : distance,
       formatDuration(minutesToMilliseconds(getEtaMinutes(guidance.distanceM)))
     );
